@@ -1,0 +1,5 @@
+export * from "./api";
+export * from "./languages";
+export * from "./lookup-keys";
+export * from "./query";
+export * from "./suggestion-order";
