@@ -1,0 +1,119 @@
+import {
+  errorResponseSchema,
+  examplesResponseSchema,
+  INSTALL_ID_HEADER,
+  lookupResponseSchema,
+  MORE_SUGGESTION_LIMIT,
+  moreResponseSchema,
+  suggestResponseSchema,
+  translationSchema,
+  type Example,
+  type LanguageCode,
+  type LookupResponse,
+  type ReportRequest,
+  type Suggestion,
+  type Translation,
+} from "@akin/contract";
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import type { z } from "zod";
+
+import { ApiError, isApiError, type ApiErrorKind } from "./apiError";
+
+export const REQUEST_TIMEOUT_MS = 8000;
+
+/** Every method rejects with an `ApiError`. */
+export interface ApiClient {
+  getLookup(query: string): Promise<LookupResponse>;
+  getMoreSuggestions(senseId: string, offset: number): Promise<Suggestion[]>;
+  getCompletions(query: string): Promise<string[]>;
+  /** Resolves to null if `term` has no translation into `targetLang`. */
+  getTranslation(term: string, targetLang: LanguageCode): Promise<Translation | null>;
+  getExamples(term: string): Promise<Example[]>;
+  sendReport(report: ReportRequest, installId: string): Promise<void>;
+}
+
+interface ApiClientOptions {
+  baseUrl: string;
+  timeoutMs?: number;
+}
+
+function getErrorKind(error: unknown): ApiErrorKind {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (response === undefined) {
+    return "network";
+  }
+  if (errorResponseSchema.safeParse(response.data).data?.code === "daily_report_limit") {
+    return "daily_report_limit";
+  }
+  if (response.status === 404) {
+    return "not_found";
+  }
+  const isTransient = response.status === 408 || response.status === 429;
+  return response.status >= 400 && response.status < 500 && !isTransient ? "rejected" : "server";
+}
+
+export function createApiClient({
+  baseUrl,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+}: ApiClientOptions): ApiClient {
+  const http = axios.create({ baseURL: baseUrl });
+
+  async function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
+    // On Android, axios's own `timeout` surfaces as ERR_NETWORK, which would read as offline.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const response = await http.request<unknown>({ ...config, signal: controller.signal });
+      return response.data;
+    } catch (error) {
+      const kind = controller.signal.aborted ? "timeout" : getErrorKind(error);
+      throw new ApiError(kind, `Request to ${config.url} failed: ${kind}`, { cause: error });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function getJson<Body>(
+    url: string,
+    params: Record<string, string | number>,
+    schema: z.ZodType<Body>
+  ): Promise<Body> {
+    const parsed = schema.safeParse(await sendRequest({ url, params }));
+    if (!parsed.success) {
+      throw new ApiError("server", `Response from ${url} violates its schema`, {
+        cause: parsed.error,
+      });
+    }
+    return parsed.data;
+  }
+
+  return {
+    getLookup: (query) => getJson("/lookup", { q: query }, lookupResponseSchema),
+    getMoreSuggestions: (senseId, offset) =>
+      getJson(
+        `/senses/${encodeURIComponent(senseId)}/more`,
+        { offset, limit: MORE_SUGGESTION_LIMIT },
+        moreResponseSchema
+      ),
+    getCompletions: (query) => getJson("/suggest", { q: query }, suggestResponseSchema),
+    async getTranslation(term, targetLang) {
+      try {
+        return await getJson("/translate", { q: term, to: targetLang }, translationSchema);
+      } catch (error) {
+        if (isApiError(error, "not_found")) {
+          return null;
+        }
+        throw error;
+      }
+    },
+    getExamples: (term) => getJson("/examples", { q: term }, examplesResponseSchema),
+    async sendReport(report, installId) {
+      await sendRequest({
+        method: "POST",
+        url: "/reports",
+        data: report,
+        headers: { [INSTALL_ID_HEADER]: installId },
+      });
+    },
+  };
+}

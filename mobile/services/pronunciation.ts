@@ -1,0 +1,46 @@
+import type { SpeechService, Voice } from "./types";
+import { withTimeout } from "./withTimeout";
+
+/** Android answers only once its speech engine has started, which a broken engine never does. */
+export const VOICE_LIST_TIMEOUT_MS = 5000;
+
+const ENGLISH_LANGUAGE = /^eng?(?:[-_]|$)/i;
+const AMERICAN_ENGLISH_LANGUAGE = /^en[-_]US/i;
+// expo-speech exposes neither property, so both are read from the vendors' voice identifiers.
+const NETWORK_VOICE_ID = /-network$/;
+const NOVELTY_VOICE_ID = /^com\.apple\.(?:speech\.synthesis\.voice|eloquence)\./;
+
+export type PronunciationOutcome = "spoken" | "unavailable";
+
+/** Prefers an English voice that works offline and sounds natural, and among those en-US. */
+export function selectEnglishVoice(voices: Voice[]): Voice | undefined {
+  const englishVoices = voices.filter((voice) => ENGLISH_LANGUAGE.test(voice.language));
+  const preferredVoices = englishVoices.filter(
+    (voice) => !NETWORK_VOICE_ID.test(voice.id) && !NOVELTY_VOICE_ID.test(voice.id)
+  );
+  return (
+    preferredVoices.find((voice) => AMERICAN_ENGLISH_LANGUAGE.test(voice.language)) ??
+    preferredVoices.at(0) ??
+    englishVoices.at(0)
+  );
+}
+
+export async function pronounceTerm(
+  speech: SpeechService,
+  term: string,
+  rate: number
+): Promise<PronunciationOutcome> {
+  try {
+    // The list is read on every call: voices can be installed or removed while the app runs, and
+    // iOS throws on the id of a removed voice.
+    const voices = await withTimeout(speech.getVoices(), VOICE_LIST_TIMEOUT_MS, []);
+    const voice = selectEnglishVoice(voices);
+    if (voice === undefined) {
+      return "unavailable";
+    }
+    await speech.speak(term, { voiceId: voice.id, rate });
+    return "spoken";
+  } catch {
+    return "unavailable";
+  }
+}
