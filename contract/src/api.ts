@@ -61,6 +61,29 @@ export const senseIdSchema = z
 
 export const languageCodeSchema = z.enum(LANGUAGE_CODES);
 
+export const termQuerystringSchema = z.object({ q: queryTextSchema });
+
+export const translateQuerystringSchema = termQuerystringSchema.extend({ to: languageCodeSchema });
+
+const integerParameterSchema = z
+  .string()
+  .regex(/^\d{1,9}$/, "must be an integer from 0 to 999999999")
+  .transform(Number);
+
+export const moreParamsSchema = z.object({ id: senseIdSchema });
+
+export const moreQuerystringSchema = z.object({
+  offset: integerParameterSchema,
+  limit: integerParameterSchema
+    .refine(
+      (limit) => limit >= 1 && limit <= MORE_SUGGESTION_LIMIT,
+      `must be from 1 to ${MORE_SUGGESTION_LIMIT}`
+    )
+    .default(MORE_SUGGESTION_LIMIT),
+});
+
+export const reportHeadersSchema = z.object({ [INSTALL_ID_HEADER]: z.uuid() });
+
 export const suggestionSchema = z.object({
   term: z.string(),
   score: z.number().min(0).max(1),
@@ -122,6 +145,10 @@ export const reportRequestSchema = z.object({
   comment: reportCommentSchema.default(""),
   createdAt: z.iso.datetime({ offset: true }),
 });
+
+export const reportResponseSchema = z.object({ id: z.uuid() });
+
+export const healthResponseSchema = z.object({ status: z.literal("ok"), indexVersion: z.string() });
 
 export const errorResponseSchema = z.object({ code: z.enum(ERROR_CODES), message: z.string() });
 

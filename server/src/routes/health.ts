@@ -1,0 +1,13 @@
+import { healthResponseSchema } from "@akin/contract";
+
+import type { RoutePlugin } from "./route-dependencies";
+
+const schema = { response: { 200: healthResponseSchema } };
+
+export const healthRoute: RoutePlugin = async (app, { database, snapshotStore }) => {
+  app.get("/health", { schema }, async (_request, reply) => {
+    await database.query("SELECT 1");
+    const { indexVersion } = await snapshotStore.getSnapshot();
+    return reply.header("cache-control", "no-store").send({ status: "ok", indexVersion });
+  });
+};
