@@ -14,7 +14,7 @@ import {
   type Suggestion,
   type Translation,
 } from "@akin/contract";
-import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 
 import { ApiError, isApiError, type ApiErrorKind } from "./apiError";
@@ -58,13 +58,12 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const http = axios.create({ baseURL: baseUrl });
 
-  async function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
+  async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     // On Android, axios's own `timeout` surfaces as ERR_NETWORK, which would read as offline.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      const response = await http.request<unknown>({ ...config, signal: controller.signal });
-      return response.data;
+      return await http.request<unknown>({ ...config, signal: controller.signal });
     } catch (error) {
       const kind = controller.signal.aborted ? "timeout" : getErrorKind(error);
       throw new ApiError(kind, `Request to ${config.url} failed: ${kind}`, { cause: error });
@@ -78,7 +77,8 @@ export function createApiClient({
     params: Record<string, string | number>,
     schema: z.ZodType<Body>
   ): Promise<Body> {
-    const parsed = schema.safeParse(await sendRequest({ url, params }));
+    const response = await sendRequest({ url, params });
+    const parsed = schema.safeParse(response.data);
     if (!parsed.success) {
       throw new ApiError("server", `Response from ${url} violates its schema`, {
         cause: parsed.error,
@@ -108,12 +108,16 @@ export function createApiClient({
     },
     getExamples: (term) => getJson("/examples", { q: term }, examplesResponseSchema),
     async sendReport(report, installId) {
-      await sendRequest({
+      const { status } = await sendRequest({
         method: "POST",
         url: "/reports",
         data: report,
         headers: { [INSTALL_ID_HEADER]: installId },
       });
+      // A captive portal answers any request with 200.
+      if (status !== 201) {
+        throw new ApiError("server", `Response from /reports has status ${status}, expected 201`);
+      }
     },
   };
 }

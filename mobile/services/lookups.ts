@@ -44,9 +44,9 @@ async function fetchCompleteSense(api: ApiClient, sense: Sense): Promise<Sense> 
   // A correction between two requests shifts the offsets, so a page can repeat a term or be empty.
   const suggestionsByTerm = new Map(sense.suggestions.map((item) => [item.term, item]));
   let offset = sense.suggestions.length;
-  while (offset < sense.total) {
+  while (suggestionsByTerm.size < sense.total) {
     const page = await api.getMoreSuggestions(sense.id, offset);
-    if (page.length === 0) {
+    if (page.every((item) => suggestionsByTerm.has(item.term))) {
       break;
     }
     page.forEach((item) => suggestionsByTerm.set(item.term, item));

@@ -67,13 +67,14 @@ export function createLruCache<Value>({
     return keys.length > 0;
   }
 
-  async function markUsed(index: CacheIndex, key: string, writtenAt: number): Promise<void> {
+  function markUsed(index: CacheIndex, key: string, writtenAt: number): void {
     index.delete(key);
     index.set(key, writtenAt);
-    await removeEntries(index, [...index.keys()].slice(0, -maxEntries));
-    await setItemWithEviction(storage, indexKey, indexCodec.encode([...index]), () =>
-      evictBatch(index)
-    );
+  }
+
+  /** After a failure the order is still right in memory, and the next write persists it. */
+  async function writeIndex(index: CacheIndex): Promise<void> {
+    await storage.setItem(indexKey, indexCodec.encode([...index])).catch(() => undefined);
   }
 
   /** Runs `task` exclusively, on an index that holds no expired entry. */
@@ -104,8 +105,8 @@ export function createLruCache<Value>({
       await removeEntries(index, [key]);
       return null;
     }
-    // The entry is usable even if its new position cannot be persisted.
-    await markUsed(index, key, writtenAt).catch(() => undefined);
+    markUsed(index, key, writtenAt);
+    await writeIndex(index);
     return value;
   }
 
@@ -113,7 +114,9 @@ export function createLruCache<Value>({
     await setItemWithEviction(storage, entryPrefix + key, codec.encode(value), () =>
       evictBatch(index)
     );
-    await markUsed(index, key, Date.now());
+    markUsed(index, key, Date.now());
+    await removeEntries(index, [...index.keys()].slice(0, -maxEntries));
+    await writeIndex(index);
   }
 
   return {
