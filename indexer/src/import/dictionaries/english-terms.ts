@@ -24,6 +24,7 @@ const SPELLED_OUT_OBJECT = / (?:(?:to do|doing) )?(?:someone|somebody|something|
 const PREPOSITIONAL_TO =
   /^to (?:the|a|an|and|one's|my|your|his|her|its|our|their|this|that|these|some|all|no|any|what|which|whom|me|you|him|us|them)\b/;
 const DETACHED_PUNCTUATION = /(?:^| )[-']|-(?: |$)/;
+const LEFTOVER_MARKUP = /\b(?:etc|esp)\b|[^\p{Script=Latin} '-]/u;
 
 function isInfinitive(text: string, pos: PartOfSpeech | null): boolean {
   const canBeVerb = pos !== "adj" && pos !== "adv" && pos !== "other";
@@ -51,7 +52,7 @@ function isValidTerm({ text }: EnglishTerm): boolean {
     getQueryError(text) === null &&
     countWords(text) <= MAX_WORD_COUNT &&
     !DETACHED_PUNCTUATION.test(text) &&
-    !/[^\p{Script=Latin} '-]/u.test(text)
+    !LEFTOVER_MARKUP.test(text)
   );
 }
 

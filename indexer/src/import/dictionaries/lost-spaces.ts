@@ -1,14 +1,23 @@
+const MIN_WORD_ATTESTATION_COUNT = 4;
+
+/** Returns the repaired `term`, or null if no other source has it in any spacing. */
+export type SpaceRestorer = (term: string) => string | null;
+
 /**
- * Returns a function that repairs a term whose spaces the source has lost, by looking it up in
- * `vocabulary`: "takeintoaccount" gives "take into account". It returns null for a single word
- * that `vocabulary` has in neither form.
+ * Creates the repair for sources that have lost spaces: "takeintoaccount" gives "take into
+ * account". Of the spacings in `attestationCounts`, the one with the highest count wins, unless
+ * the joined form is a well-attested word itself ("setup" beside "set up").
  */
-export function createSpaceRestorer(vocabulary: Set<string>): (term: string) => string | null {
-  const phrasesByJoinedForm = new Map(
-    [...vocabulary]
-      .filter((term) => term.includes(" "))
-      .map((phrase) => [phrase.replaceAll(" ", ""), phrase])
-  );
-  return (term) =>
-    term.includes(" ") || vocabulary.has(term) ? term : (phrasesByJoinedForm.get(term) ?? null);
+export function createSpaceRestorer(attestationCounts: Map<string, number>): SpaceRestorer {
+  const bestSpacings = new Map<string, { term: string; count: number }>();
+  for (const [term, count] of attestationCounts) {
+    const joinedForm = term.replaceAll(" ", "");
+    if (count > (bestSpacings.get(joinedForm)?.count ?? 0)) {
+      bestSpacings.set(joinedForm, { term, count });
+    }
+  }
+  return (term) => {
+    const isWord = (attestationCounts.get(term) ?? 0) >= MIN_WORD_ATTESTATION_COUNT;
+    return isWord || term.includes(" ") ? term : (bestSpacings.get(term)?.term ?? null);
+  };
 }
