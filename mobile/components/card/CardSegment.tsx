@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CARD_RADIUS, SCREEN_MARGIN } from "../../constants/layout";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import { Separator } from "./Separator";
+
+interface CardSegmentProps extends PropsWithChildren {
+  isFirst?: boolean;
+  isLast?: boolean;
+}
+
+/** One item of a virtualized list, drawn so that consecutive items look like a single card. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Separator />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    segment: {
+      marginHorizontal: SCREEN_MARGIN,
+      overflow: "hidden",
+      backgroundColor: colors.surfaceContainer,
+    },
+    first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+    last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  })
+);

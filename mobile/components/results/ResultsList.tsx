@@ -1,0 +1,118 @@
+import type { Suggestion } from "@akin/contract";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { router } from "expo-router";
+import { type ReactElement, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+import { ROW_HEIGHT, SCREEN_MARGIN } from "../../constants/layout";
+import { useServices } from "../../contexts/ServicesContext";
+import { useListOptions } from "../../hooks/useListOptions";
+import { useLongPressHint } from "../../hooks/useLongPressHint";
+import { useResultsScroll } from "../../hooks/useResultsScroll";
+import type { LookupResult } from "../../storage/records";
+import type { NavigationEntry } from "../../utils/navigationHistory";
+import { buildResultItems, type ResultItem } from "../../utils/resultItems";
+import { buildSections } from "../../utils/suggestionSections";
+import { LongPressHint } from "./LongPressHint";
+import { ResultListItem, ResultListContext, SenseTabsContext } from "./ResultListItem";
+import { ResultsHeader } from "./ResultsHeader";
+
+const ESTIMATED_HEADER_HEIGHT = 146;
+const SENSE_TABS_INDICES = [0];
+
+interface ResultsListProps {
+  entry: NavigationEntry;
+  result: LookupResult;
+  hasRemainderFailed: boolean;
+  onRetry: () => void;
+  onSelectTerm: (term: string) => void;
+  onHeaderCollapsedChange: (isCollapsed: boolean) => void;
+}
+
+function renderItem({ item }: { item: ResultItem }): ReactElement {
+  return <ResultListItem item={item} />;
+}
+
+export function ResultsList({
+  entry,
+  result,
+  hasRemainderFailed,
+  onRetry,
+  onSelectTerm,
+  onHeaderCollapsedChange,
+}: ResultsListProps): ReactElement {
+  const { haptics } = useServices();
+  const { isHintVisible, dismissHint } = useLongPressHint();
+  const { options, changeOptions, showNextPage } = useListOptions(entry.id);
+  const listRef = useRef<LegendListRef>(null);
+
+  const { senses } = result;
+  const sections = buildSections(senses, options);
+  const items = buildResultItems(sections);
+  const isEmpty = sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
+  const { activeSectionIndex, scrollToSection, scrollProps } = useResultsScroll({
+    entryId: entry.id,
+    items,
+    listRef,
+    onHeaderCollapsedChange,
+  });
+
+  function openActions({ term, senseId, register, relation }: Suggestion): void {
+    haptics.play("longPress");
+    dismissHint();
+    router.navigate({
+      pathname: "/actions",
+      params: { query: entry.text, senseId, suggestion: term, register, relation },
+    });
+  }
+
+  const listContext = {
+    options,
+    senseCount: senses.length,
+    hasRemainderFailed,
+    onRetry,
+    onSelectTerm,
+    onOpenActions: openActions,
+    onShowMore: showNextPage,
+  };
+
+  return (
+    <ResultListContext value={listContext}>
+      <SenseTabsContext
+        value={{ senses, activeIndex: activeSectionIndex, onSelect: scrollToSection }}
+      >
+        <LegendList
+          ref={listRef}
+          testID="results-list"
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          recycleItems
+          showImmediately
+          estimatedItemSize={ROW_HEIGHT}
+          estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
+          stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
+          ListHeaderComponent={
+            <ResultsHeader
+              term={entry.text}
+              result={result}
+              options={options}
+              isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
+              onChangeOptions={changeOptions}
+            />
+          }
+          style={styles.list}
+          contentContainerStyle={styles.content}
+          {...scrollProps}
+        />
+      </SenseTabsContext>
+      {isHintVisible && !isEmpty && <LongPressHint onDismiss={dismissHint} />}
+    </ResultListContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: SCREEN_MARGIN },
+});

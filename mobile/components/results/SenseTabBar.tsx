@@ -1,0 +1,104 @@
+import type { Sense } from "@akin/contract";
+import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { PART_OF_SPEECH_LABELS } from "../../constants/labels";
+import { MIN_TOUCH_TARGET, SCREEN_MARGIN } from "../../constants/layout";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import { getSenseKeywords } from "../../utils/senseLabels";
+import { Touchable } from "../button/Touchable";
+import { AppText } from "../text/AppText";
+
+// Keeps part of the previous tab visible beside the active one.
+const ACTIVE_TAB_OFFSET = 72;
+
+interface SenseTabBarProps {
+  senses: readonly Sense[];
+  activeIndex: number;
+  onSelect: (index: number) => void;
+}
+
+export function SenseTabBar({ senses, activeIndex, onSelect }: SenseTabBarProps): ReactElement {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const tabOffsetsRef = useRef(new Map<number, number>());
+  const keywords = getSenseKeywords(senses);
+
+  function revealTab(index: number): void {
+    const x = Math.max(0, (tabOffsetsRef.current.get(index) ?? 0) - ACTIVE_TAB_OFFSET);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }
+
+  const revealActiveTab = useEffectEvent(revealTab);
+  useEffect(() => revealActiveTab(activeIndex), [activeIndex]);
+
+  function recordTabOffset(index: number, event: LayoutChangeEvent): void {
+    tabOffsetsRef.current.set(index, event.nativeEvent.layout.x);
+    if (index === activeIndex) {
+      revealTab(index);
+    }
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.baseline} />
+      <ScrollView
+        ref={scrollViewRef}
+        role="tablist"
+        aria-label="Meanings"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        {senses.map(({ id, pos }, index) => {
+          const isActive = index === activeIndex;
+          const color = isActive ? "primary" : "onSurfaceVariant";
+          return (
+            <Touchable
+              key={id}
+              role="tab"
+              aria-label={`${PART_OF_SPEECH_LABELS[pos].name}, ${keywords[index]}`}
+              aria-selected={isActive}
+              onLayout={(event) => recordTabOffset(index, event)}
+              onPress={() => onSelect(index)}
+              style={[styles.tab, isActive && styles.activeTab]}
+            >
+              <AppText variant="control" font="semibold" color={color}>
+                <AppText variant="control" font="italic" color={color}>
+                  {PART_OF_SPEECH_LABELS[pos].abbreviation}
+                </AppText>{" "}
+                {keywords[index]}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    bar: { backgroundColor: colors.surface },
+    baseline: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: 0,
+      height: StyleSheet.hairlineWidth,
+      backgroundColor: colors.outline,
+    },
+    content: { paddingHorizontal: SCREEN_MARGIN + 4, gap: 20 },
+    tab: {
+      minWidth: MIN_TOUCH_TARGET,
+      minHeight: MIN_TOUCH_TARGET,
+      paddingTop: 2,
+      justifyContent: "center",
+      borderBottomWidth: 2,
+      borderBottomColor: "transparent",
+    },
+    activeTab: { borderBottomColor: colors.primary },
+  })
+);

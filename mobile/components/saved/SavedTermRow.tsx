@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { WRITE_FAILURE_MESSAGE } from "../../constants/labels";
+import { useStartLookup } from "../../contexts/NavigationHistoryContext";
+import { useSavedTerms } from "../../contexts/SavedTermsContext";
+import { useShowToast } from "../../contexts/ToastContext";
+import { useOfferUndo } from "../../hooks/useTermActions";
+import type { SavedTerm } from "../../storage/records";
+import { formatSavedDate } from "../../utils/formatSavedDate";
+import { IconButton } from "../button/IconButton";
+import { PressableRow } from "../card/Row";
+import { AppText } from "../text/AppText";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+export const SAVED_ROW_HEIGHT = 64;
+
+const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
+
+export function SavedTermRow({ savedTerm }: { savedTerm: SavedTerm }): ReactElement {
+  const { id, term, note, savedAt } = savedTerm;
+  const { removeSavedTerm } = useSavedTerms();
+  const startLookup = useStartLookup();
+  const offerUndo = useOfferUndo();
+  const showToast = useShowToast();
+  const date = formatSavedDate(new Date(savedAt), new Date());
+
+  async function deleteTerm(): Promise<boolean> {
+    const isRemoved = await removeSavedTerm(id);
+    if (isRemoved) {
+      offerUndo(savedTerm);
+    } else {
+      showToast({ message: WRITE_FAILURE_MESSAGE, tone: "error" });
+    }
+    return isRemoved;
+  }
+
+  return (
+    <SwipeToDelete itemName={term} onDelete={deleteTerm}>
+      <View style={styles.row}>
+        <PressableRow
+          testID="saved-row"
+          aria-label={[term, note, date].filter(Boolean).join(", ")}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={deleteTerm}
+          onPress={() => startLookup(term)}
+          style={styles.content}
+        >
+          <View style={styles.texts}>
+            <AppText font="semibold">{term}</AppText>
+            {note !== "" && (
+              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+                {note}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {date}
+          </AppText>
+        </PressableRow>
+        <IconButton
+          icon="note"
+          label={`${note === "" ? "Add" : "Edit"} note for ${term}`}
+          background="none"
+          color={note === "" ? "onSurfaceVariant" : "primary"}
+          onPress={() => router.navigate({ pathname: "/note", params: { term } })}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: 4, flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    minHeight: SAVED_ROW_HEIGHT,
+    paddingRight: 2,
+    paddingVertical: 10,
+    flexWrap: "wrap",
+    alignContent: "center",
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: "58%" },
+});

@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+
+import { CARD_RADIUS } from "../../constants/layout";
+import { FONT_FAMILIES, TEXT_VARIANTS } from "../../constants/typography";
+import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import { IconButton } from "../button/IconButton";
+import { Icon } from "../icon/Icon";
+
+// In a narrower window the placeholder does not fit at the regular size.
+const MIN_REGULAR_WIDTH = 360;
+
+interface SearchFieldProps {
+  value: string;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function SearchField({
+  value,
+  isInvalid,
+  onChangeText,
+  onSubmit,
+}: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Icon name="search" color={isFocused && !isInvalid ? "primary" : "onSurfaceVariant"} />
+      <TextInput
+        role="searchbox"
+        aria-label="Word or expression"
+        placeholder="Type a word or expression"
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        maxFontSizeMultiplier={TEXT_VARIANTS.field.maxScale}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        submitBehavior="submit"
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isNarrow && styles.narrowInput]}
+      />
+      {value !== "" && (
+        <IconButton
+          icon="close"
+          label="Clear text"
+          background="none"
+          color="onSurfaceVariant"
+          onPress={() => onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    field: {
+      paddingLeft: 15,
+      paddingRight: 3,
+      borderRadius: CARD_RADIUS,
+      borderWidth: 1.5,
+      borderColor: colors.surfaceContainer,
+      flexDirection: "row",
+      alignItems: "center",
+      backgroundColor: colors.surfaceContainer,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.error },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 60,
+      paddingLeft: 12,
+      paddingRight: 4,
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: TEXT_VARIANTS.field.fontSize,
+      color: colors.onSurface,
+    },
+    narrowInput: { fontSize: TEXT_VARIANTS.bar.fontSize },
+  })
+);

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CARD_RADIUS } from "../../constants/layout";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import { useTermActions } from "../../hooks/useTermActions";
+import { Touchable } from "../button/Touchable";
+import { Icon, type IconName } from "../icon/Icon";
+import { AppText } from "../text/AppText";
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+  isActive?: boolean;
+  onPress: () => void;
+}
+
+function Tile({ icon, label, accessibilityLabel, isActive, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.tile, isActive && styles.activeTile]}
+    >
+      <Icon name={icon} color="primary" isFilled={isActive} />
+      <AppText variant="caption">{label}</AppText>
+    </Touchable>
+  );
+}
+
+export function TermActionTiles({ term }: { term: string }): ReactElement {
+  const styles = useStyles();
+  const { isSaved, copyTerm, pronounceTerm, toggleSaved } = useTermActions(term);
+  return (
+    <View style={styles.tiles}>
+      <Tile icon="copy" label="Copy" onPress={copyTerm} />
+      <Tile icon="speaker" label="Pronounce" onPress={pronounceTerm} />
+      <Tile
+        icon="bookmark"
+        label={isSaved ? "Saved" : "Save"}
+        accessibilityLabel={isSaved ? "Remove from Saved" : "Save"}
+        isActive={isSaved}
+        onPress={toggleSaved}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+    // Equal widths at the default text size; a tile with a wider label grows.
+    tile: {
+      flexGrow: 1,
+      minWidth: "30%",
+      paddingHorizontal: 8,
+      paddingTop: 13,
+      paddingBottom: 9,
+      borderRadius: CARD_RADIUS,
+      alignItems: "center",
+      gap: 4,
+      backgroundColor: colors.surfaceContainer,
+    },
+    activeTile: { backgroundColor: colors.primaryContainer },
+  })
+);

@@ -1,0 +1,92 @@
+import { router, useNavigation } from "expo-router";
+import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
+
+import {
+  appendEntry,
+  getPosition,
+  type NavigationEntry,
+  type NavigationPosition,
+} from "../utils/navigationHistory";
+import { useServices } from "./ServicesContext";
+import { useRequiredContext } from "./useRequiredContext";
+
+type EntriesState = [readonly NavigationEntry[], (entries: readonly NavigationEntry[]) => void];
+
+export interface NavigationHistory extends NavigationPosition {
+  /** Looks up `text` as the next entry. */
+  pushLookup: (text: string) => void;
+  /** Moves to `entries[targetIndex]`. -1 is the screen that started the first lookup. */
+  goToIndex: (targetIndex: number) => void;
+}
+
+const NavigationHistoryContext = createContext<EntriesState | null>(null);
+
+/**
+ * Each entry up to the current one is a Results screen on the native stack, so the system's back
+ * gesture steps through them. This list also keeps the entries that were popped, for Forward.
+ */
+export function NavigationHistoryProvider({ children }: PropsWithChildren): ReactElement {
+  const [entries, setEntries] = useState<readonly NavigationEntry[]>([]);
+  return (
+    <NavigationHistoryContext value={[entries, setEntries]}>{children}</NavigationHistoryContext>
+  );
+}
+
+function useEntriesState(): EntriesState {
+  return useRequiredContext(
+    NavigationHistoryContext,
+    "A navigation history hook",
+    "NavigationHistoryProvider"
+  );
+}
+
+function pushResultsScreen(entry: NavigationEntry): void {
+  router.push({ pathname: "/results", params: { q: entry.text, entryId: entry.id } });
+}
+
+/** Returns the function that looks up `text` as the first entry of a new history. */
+export function useStartLookup(): (text: string) => void {
+  const [, setEntries] = useEntriesState();
+  const { createId } = useServices();
+  const navigation = useNavigation();
+
+  return (text) => {
+    // The second tap of a double tap arrives during the transition, when the screen has lost focus.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const entry = { id: createId(), text };
+    setEntries([entry]);
+    pushResultsScreen(entry);
+  };
+}
+
+/** Returns the history as seen from the Results screen of `entry`. */
+export function useNavigationHistory(entry: NavigationEntry): NavigationHistory {
+  const [entries, setEntries] = useEntriesState();
+  const { createId } = useServices();
+  const navigation = useNavigation();
+  const position = getPosition(entries, entry);
+
+  function pushLookup(text: string): void {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const nextEntry = { id: createId(), text };
+    setEntries(appendEntry(position, nextEntry));
+    pushResultsScreen(nextEntry);
+  }
+
+  function goToIndex(targetIndex: number): void {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (targetIndex < position.index) {
+      router.dismiss(position.index - targetIndex);
+    } else {
+      position.entries.slice(position.index + 1, targetIndex + 1).forEach(pushResultsScreen);
+    }
+  }
+
+  return { ...position, pushLookup, goToIndex };
+}

@@ -1,0 +1,29 @@
+import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
+
+import type { ListOptions } from "../utils/suggestionSections";
+import { useRequiredContext } from "./useRequiredContext";
+
+/** In-memory state that outlives the screen that wrote it. Writing it causes no render. */
+interface ScreenState {
+  /** By navigation entry id, for Forward. */
+  listOptions: Map<string, ListOptions>;
+  /** By navigation entry id, for Forward. */
+  scrollOffsets: Map<string, number>;
+  /** Unsubmitted text by form key, for a sheet that the user swiped away. */
+  drafts: Map<string, string>;
+}
+
+const ScreenStateContext = createContext<ScreenState | null>(null);
+
+export function ScreenStateProvider({ children }: PropsWithChildren): ReactElement {
+  const [screenState] = useState<ScreenState>(() => ({
+    listOptions: new Map(),
+    scrollOffsets: new Map(),
+    drafts: new Map(),
+  }));
+  return <ScreenStateContext value={screenState}>{children}</ScreenStateContext>;
+}
+
+export function useScreenState(): ScreenState {
+  return useRequiredContext(ScreenStateContext, "useScreenState", "ScreenStateProvider");
+}

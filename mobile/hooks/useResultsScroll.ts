@@ -1,0 +1,75 @@
+import type { LegendListProps, LegendListRef } from "@legendapp/list/react-native";
+import { type RefObject, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { MIN_TOUCH_TARGET } from "../constants/layout";
+import { useScreenState } from "../contexts/ScreenStateContext";
+import type { ResultItem } from "../utils/resultItems";
+
+// The scroll offset at which the query has left the viewport.
+const COLLAPSE_OFFSET = 44;
+// The pinned tab bar covers the first visible item and often part of the second.
+const COVERED_ITEM_COUNT = 2;
+
+interface ResultsScrollOptions {
+  entryId: string;
+  items: readonly ResultItem[];
+  listRef: RefObject<LegendListRef | null>;
+  onHeaderCollapsedChange: (isCollapsed: boolean) => void;
+}
+
+interface ResultsScroll {
+  activeSectionIndex: number;
+  scrollToSection: (sectionIndex: number) => void;
+  scrollProps: Pick<
+    LegendListProps<ResultItem>,
+    "initialScrollOffset" | "onScroll" | "onUserScroll" | "onFirstVisibleItemChanged"
+  >;
+}
+
+/** Restores and records the scroll offset of `entryId`, and tracks the section in view. */
+export function useResultsScroll({
+  entryId,
+  items,
+  listRef,
+  onHeaderCollapsedChange,
+}: ResultsScrollOptions): ResultsScroll {
+  const { scrollOffsets } = useScreenState();
+  const isMotionReduced = useReducedMotion();
+  const [initialScrollOffset] = useState(() => scrollOffsets.get(entryId));
+  const [activeSectionIndex, setActiveSectionIndex] = useState(0);
+  // A tapped tab stays active until the user scrolls: the last section may not reach the top.
+  const isSelectionLockedRef = useRef(false);
+
+  function scrollToSection(sectionIndex: number): void {
+    isSelectionLockedRef.current = true;
+    setActiveSectionIndex(sectionIndex);
+    void listRef.current?.scrollToIndex({
+      index: items.findIndex(
+        (item) => item.type === "header" && item.sectionIndex === sectionIndex
+      ),
+      viewOffset: listRef.current.getState().sizeAtIndex(0) || MIN_TOUCH_TARGET,
+      animated: !isMotionReduced,
+    });
+  }
+
+  return {
+    activeSectionIndex,
+    scrollToSection,
+    scrollProps: {
+      initialScrollOffset,
+      onScroll: ({ nativeEvent }) => {
+        scrollOffsets.set(entryId, nativeEvent.contentOffset.y);
+        onHeaderCollapsedChange(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
+      },
+      onUserScroll: () => {
+        isSelectionLockedRef.current = false;
+      },
+      onFirstVisibleItemChanged: ({ index, item }) => {
+        if (!isSelectionLockedRef.current) {
+          setActiveSectionIndex((items[index + COVERED_ITEM_COUNT] ?? item).sectionIndex);
+        }
+      },
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { WRITE_FAILURE_MESSAGE } from "../constants/labels";
+import { useSavedTerms } from "../contexts/SavedTermsContext";
+import { useServices } from "../contexts/ServicesContext";
+import { useShowToast } from "../contexts/ToastContext";
+import type { SavedTerm } from "../storage/records";
+import { useCopyTerm } from "./useCopyTerm";
+import { usePronunciation } from "./usePronunciation";
+
+export interface TermActions {
+  isSaved: boolean;
+  copyTerm: () => Promise<void>;
+  pronounceTerm: () => Promise<void>;
+  toggleSaved: () => Promise<void>;
+}
+
+/** Returns the function that shows the toast with Undo for a saved term that was just removed. */
+export function useOfferUndo(): (savedTerm: SavedTerm) => void {
+  const { restoreSavedTerm } = useSavedTerms();
+  const showToast = useShowToast();
+
+  async function undoRemoval(savedTerm: SavedTerm): Promise<void> {
+    if (!(await restoreSavedTerm(savedTerm))) {
+      showToast({ message: WRITE_FAILURE_MESSAGE, tone: "error" });
+    }
+  }
+
+  return (savedTerm) =>
+    showToast({
+      message: "Removed from Saved",
+      action: { label: "Undo", onPress: () => undoRemoval(savedTerm) },
+    });
+}
+
+/** Copy, Pronounce and Save for `term`, each with its toast and haptic feedback. */
+export function useTermActions(term: string): TermActions {
+  const { haptics } = useServices();
+  const savedTerms = useSavedTerms();
+  const clipboard = useCopyTerm();
+  const { pronounce } = usePronunciation();
+  const showToast = useShowToast();
+  const offerUndo = useOfferUndo();
+
+  function showSuccess(message: string): void {
+    haptics.play("success");
+    showToast({ message });
+  }
+
+  function showFailure(message: string): void {
+    haptics.play("error");
+    showToast({ message, tone: "error" });
+  }
+
+  async function copyTerm(): Promise<void> {
+    if (await clipboard.copyTerm(term)) {
+      showSuccess("Copied");
+    } else {
+      showFailure("Couldn't copy. Try again.");
+    }
+  }
+
+  async function pronounceTerm(): Promise<void> {
+    if ((await pronounce(term)) === "unavailable") {
+      showFailure("Pronunciation unavailable on this device");
+    }
+  }
+
+  async function toggleSaved(): Promise<void> {
+    const outcome = await savedTerms.toggleSaved(term);
+    if (outcome.status === "saved") {
+      showSuccess("Added to Saved");
+    } else if (outcome.status === "removed") {
+      offerUndo(outcome.savedTerm);
+    } else {
+      showFailure(WRITE_FAILURE_MESSAGE);
+    }
+  }
+
+  return { isSaved: savedTerms.isSaved(term), copyTerm, pronounceTerm, toggleSaved };
+}
