@@ -8,6 +8,7 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import type { ServerConfig } from "./config";
 import { createDatabase } from "./database/database";
 import { ApiError } from "./http/api-error";
+import { closeConnectionsOnShutdown } from "./http/close-connections";
 import { handleError } from "./http/error-handler";
 import {
   BODY_LIMIT_BYTES,
@@ -60,6 +61,7 @@ export async function buildApp(
   app.setSerializerCompiler(serializerCompiler);
   app.removeContentTypeParser("text/plain");
   app.setErrorHandler(handleError);
+  closeConnectionsOnShutdown(app);
   await registerHttpPlugins(app, config);
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
     throw new ApiError(404, "not_found", "No route has this method and path.");
