@@ -1,3 +1,5 @@
+import type { AddressInfo } from "node:net";
+
 import { type Environment, readServerConfig } from "@akin/server/config";
 import {
   createDatabaseIfMissing,
@@ -67,7 +69,7 @@ export async function startApi(
   const app = await startServer(
     readServerConfig({ ...defaults, ...environment, DATABASE_URL: databaseUrl })
   );
-  const [{ port }] = app.addresses();
+  const { port } = app.server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, databaseUrl, stop: () => app.close() };
 }
 
