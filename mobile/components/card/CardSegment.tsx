@@ -15,8 +15,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
       {children}
+      {!isFirst && <Separator style={styles.separator} />}
     </View>
   );
 }
@@ -28,6 +28,8 @@ const useStyles = createThemedStyles((colors) =>
       overflow: "hidden",
       backgroundColor: colors.surfaceContainer,
     },
+    // Drawn over the content, so that consecutive tinted rows have no gap.
+    separator: { position: "absolute", top: 0, left: 0, right: 0 },
     first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
     last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
   })

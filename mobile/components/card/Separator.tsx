@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { CARD_PADDING } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 
-export function Separator(): ReactElement {
-  return <View style={useStyles().separator} />;
+export function Separator({ style }: Pick<ViewProps, "style">): ReactElement {
+  return <View style={[useStyles().separator, style]} />;
 }
 
 const useStyles = createThemedStyles((colors) =>

@@ -18,7 +18,7 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import Flag from "lucide-react-native/icons/flag";
 import FunnelX from "lucide-react-native/icons/funnel-x";
 import Languages from "lucide-react-native/icons/languages";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import PencilLine from "lucide-react-native/icons/pencil-line";
 import Pointer from "lucide-react-native/icons/pointer";
 import Quote from "lucide-react-native/icons/quote";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
@@ -56,7 +56,7 @@ const ICONS = {
   funnelX: FunnelX,
   history: RotateCcwClock,
   languages: Languages,
-  note: NotebookPen,
+  note: PencilLine,
   pointer: Pointer,
   quote: Quote,
   search: Search,

@@ -2,7 +2,7 @@ import type { Suggestion } from "@akin/contract";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ROW_HEIGHT, SCREEN_MARGIN } from "../../constants/layout";
 import { useServices } from "../../contexts/ServicesContext";
@@ -81,31 +81,32 @@ export function ResultsList({
       <SenseTabsContext
         value={{ senses, activeIndex: activeSectionIndex, onSelect: scrollToSection }}
       >
-        <LegendList
-          ref={listRef}
-          testID="results-list"
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.type}
-          recycleItems
-          showImmediately
-          estimatedItemSize={ROW_HEIGHT}
-          estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
-          stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
-          ListHeaderComponent={
-            <ResultsHeader
-              term={entry.text}
-              result={result}
-              options={options}
-              isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
-              onChangeOptions={changeOptions}
-            />
-          }
-          style={styles.list}
-          contentContainerStyle={styles.content}
-          {...scrollProps}
-        />
+        <View testID="results-list" style={styles.list}>
+          <LegendList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            recycleItems
+            showImmediately
+            estimatedItemSize={ROW_HEIGHT}
+            estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
+            stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
+            ListHeaderComponent={
+              <ResultsHeader
+                term={entry.text}
+                result={result}
+                options={options}
+                isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
+                onChangeOptions={changeOptions}
+              />
+            }
+            style={styles.list}
+            contentContainerStyle={styles.content}
+            {...scrollProps}
+          />
+        </View>
       </SenseTabsContext>
       {isHintVisible && !isEmpty && <LongPressHint onDismiss={dismissHint} />}
     </ResultListContext>

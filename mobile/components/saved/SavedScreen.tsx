@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN } from "../../constants/layout";
 import { useSavedTerms } from "../../contexts/SavedTermsContext";
+import { useCurrentDate } from "../../hooks/useCurrentDate";
 import { PrimaryButton } from "../button/PrimaryButton";
 import { CardSegment } from "../card/CardSegment";
 import { StateMessage } from "../message/StateMessage";
@@ -15,6 +16,7 @@ import { SAVED_ROW_HEIGHT, SavedTermRow } from "./SavedTermRow";
 
 function SavedContent(): ReactElement {
   const { savedTerms, loadStatus, reload } = useSavedTerms();
+  const now = useCurrentDate();
   const insets = useSafeAreaInsets();
 
   if (loadStatus === "failed") {
@@ -42,12 +44,12 @@ function SavedContent(): ReactElement {
   return (
     <LegendList
       data={savedTerms}
-      // A removal changes which rows are first and last.
-      extraData={savedTerms}
+      // Unchanged rows depend on both: for their corners and for their relative dates.
+      extraData={`${savedTerms.length}:${now.toDateString()}`}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === savedTerms.length - 1}>
-          <SavedTermRow savedTerm={item} />
+          <SavedTermRow savedTerm={item} now={now} />
         </CardSegment>
       )}
       recycleItems={false}

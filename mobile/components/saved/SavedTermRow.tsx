@@ -18,13 +18,18 @@ export const SAVED_ROW_HEIGHT = 64;
 
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
-export function SavedTermRow({ savedTerm }: { savedTerm: SavedTerm }): ReactElement {
+interface SavedTermRowProps {
+  savedTerm: SavedTerm;
+  now: Date;
+}
+
+export function SavedTermRow({ savedTerm, now }: SavedTermRowProps): ReactElement {
   const { id, term, note, savedAt } = savedTerm;
   const { removeSavedTerm } = useSavedTerms();
   const startLookup = useStartLookup();
   const offerUndo = useOfferUndo();
   const showToast = useShowToast();
-  const date = formatSavedDate(new Date(savedAt), new Date());
+  const date = formatSavedDate(new Date(savedAt), now);
 
   async function deleteTerm(): Promise<boolean> {
     const isRemoved = await removeSavedTerm(id);
