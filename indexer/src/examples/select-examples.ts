@@ -1,0 +1,58 @@
+import { EXAMPLE_LIMIT } from "@akin/contract";
+
+import { findMaximum } from "../utils/collections";
+
+export interface ExampleCandidate {
+  sentence: string;
+  highlight: { start: number; end: number };
+  senseId: string | null;
+  synsetId: number;
+  /** The tag count of the illustrated sense, or null if the sentence illustrates another term. */
+  tagCount: number | null;
+  isComplete: boolean;
+  wordCount: number;
+}
+
+const IDEAL_WORD_COUNT = 9;
+const COMPLETE_WEIGHT = 100;
+const ILLUSTRATED_WEIGHT = 30;
+const REPEATED_SENSE_PENALTY = 8;
+const REPEATED_SYNSET_PENALTY = 4;
+const LENGTH_PENALTY = 0.25;
+
+function computeBaseScore({ isComplete, tagCount, wordCount }: ExampleCandidate): number {
+  return (
+    (isComplete ? COMPLETE_WEIGHT : 0) +
+    (tagCount === null ? 0 : ILLUSTRATED_WEIGHT + Math.log1p(tagCount)) -
+    LENGTH_PENALTY * Math.abs(wordCount - IDEAL_WORD_COUNT)
+  );
+}
+
+function computeRepetitionPenalty(
+  candidate: ExampleCandidate,
+  selected: ExampleCandidate[]
+): number {
+  const senseCount = selected.filter(
+    ({ senseId }) => senseId !== null && senseId === candidate.senseId
+  ).length;
+  const synsetCount = selected.filter(({ synsetId }) => synsetId === candidate.synsetId).length;
+  return senseCount * REPEATED_SENSE_PENALTY + synsetCount * REPEATED_SYNSET_PENALTY;
+}
+
+/**
+ * Returns the best distinct sentences among `candidates`: complete sentences before phrases, then
+ * known senses, the most used first and each once before any repeats, then a readable length.
+ */
+export function selectExamples(candidates: ExampleCandidate[]): ExampleCandidate[] {
+  const selected: ExampleCandidate[] = [];
+  let remaining = candidates;
+  while (selected.length < EXAMPLE_LIMIT && remaining.length > 0) {
+    const best = findMaximum(
+      remaining,
+      (candidate) => computeBaseScore(candidate) - computeRepetitionPenalty(candidate, selected)
+    )!;
+    selected.push(best);
+    remaining = remaining.filter(({ sentence }) => sentence !== best.sentence);
+  }
+  return selected;
+}
