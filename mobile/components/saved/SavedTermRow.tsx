@@ -43,35 +43,38 @@ export function SavedTermRow({ savedTerm, now }: SavedTermRowProps): ReactElemen
 
   return (
     <SwipeToDelete itemName={term} onDelete={deleteTerm}>
-      <View style={styles.row}>
-        <PressableRow
-          testID="saved-row"
-          aria-label={[term, note, date].filter(Boolean).join(", ")}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={deleteTerm}
-          onPress={() => startLookup(term)}
-          style={styles.content}
-        >
-          <View style={styles.texts}>
-            <AppText font="semibold">{term}</AppText>
-            {note !== "" && (
-              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-                {note}
-              </AppText>
-            )}
-          </View>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {date}
-          </AppText>
-        </PressableRow>
-        <IconButton
-          icon="note"
-          label={`${note === "" ? "Add" : "Edit"} note for ${term}`}
-          background="none"
-          color={note === "" ? "onSurfaceVariant" : "primary"}
-          onPress={() => router.navigate({ pathname: "/note", params: { term } })}
-        />
-      </View>
+      {(isOpen) => (
+        <View style={styles.row}>
+          <PressableRow
+            testID="saved-row"
+            aria-label={[term, note, date].filter(Boolean).join(", ")}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={deleteTerm}
+            disabled={isOpen}
+            onPress={() => startLookup(term)}
+            style={styles.content}
+          >
+            <View style={styles.texts}>
+              <AppText font="semibold">{term}</AppText>
+              {note !== "" && (
+                <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+                  {note}
+                </AppText>
+              )}
+            </View>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {date}
+            </AppText>
+          </PressableRow>
+          <IconButton
+            icon="note"
+            label={`${note === "" ? "Add" : "Edit"} note for ${term}`}
+            background="none"
+            color={note === "" ? "onSurfaceVariant" : "primary"}
+            onPress={() => router.navigate({ pathname: "/note", params: { term } })}
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -15,10 +15,12 @@ const ACTIVATION_DISTANCE = 12;
 const FULL_SWIPE_FRACTION = 0.5;
 const TIMING = { duration: 180 };
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps {
   itemName: string;
   /** Resolves to false if the item still exists. */
   onDelete: () => Promise<boolean>;
+  /** `isOpen` is true from the start of a swipe until the row closes. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 /** A short swipe to the left reveals a Delete button, and a full swipe deletes. */
@@ -81,7 +83,7 @@ export function SwipeToDelete({ itemName, onDelete, children }: SwipeToDeletePro
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.content, contentStyle]}>
-          {children}
+          {children(isOpen)}
           {isOpen && (
             <Pressable
               role="button"
