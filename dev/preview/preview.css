@@ -35,6 +35,7 @@ div:has(> input[role="switch"]) > div:nth-child(1) {
 }
 
 div:has(> input[role="switch"]) > div:nth-child(2) {
+  top: 2px !important;
   left: 2px !important;
   width: 27px !important;
   height: 27px !important;

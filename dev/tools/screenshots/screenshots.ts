@@ -16,6 +16,7 @@ import { TAB_SCENES } from "./tab-scenes";
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, "build", "screenshots");
 const SCENES = [...TAB_SCENES, ...RESULTS_SCENES, ...DETAIL_SCENES];
+const WORKER_COUNT = 3;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const VARIANTS: Variant[] = [
@@ -50,15 +51,20 @@ function selectShots(filter: RegExp): Shot[] {
 /** Captures every shot, also after a failure, and returns the names of those that failed. */
 async function captureShots(shots: Shot[], options: CaptureOptions): Promise<string[]> {
   const failedNames: string[] = [];
-  for (const { name, scene, variant } of shots) {
-    try {
-      await captureScene(scene, variant, options);
-      console.log(`${name}.png`);
-    } catch (error) {
-      failedNames.push(name);
-      console.error(`${name} failed: ${String(error)}`);
+  // The workers share one iterator, so each shot is taken once.
+  const pendingShots = shots.values();
+  async function runWorker(): Promise<void> {
+    for (const { name, scene, variant } of pendingShots) {
+      try {
+        await captureScene(scene, variant, options);
+        console.log(`${name}.png`);
+      } catch (error) {
+        failedNames.push(name);
+        console.error(`${name} failed: ${String(error)}`);
+      }
     }
   }
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   return failedNames;
 }
 

@@ -28,7 +28,7 @@ export function ActionRow({
   return (
     <PressableRow
       aria-label={value === undefined ? label : `${label}, ${value}`}
-      style={[styles.row, rowProps.disabled && styles.disabled]}
+      style={rowProps.disabled && styles.disabled}
       {...rowProps}
     >
       {leading}
@@ -44,7 +44,6 @@ export function ActionRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 50 },
   texts: {
     flex: 1,
     flexDirection: "row",

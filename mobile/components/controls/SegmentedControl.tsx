@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => selectValue(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isTabList && { minWidth: `${99 / options.length}%` }]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText

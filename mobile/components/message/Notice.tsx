@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) =>
     status: {
       flexGrow: 1,
       flexBasis: 170,
-      paddingVertical: 11,
+      paddingVertical: 12,
       flexDirection: "row",
       alignItems: "center",
       gap: 10,

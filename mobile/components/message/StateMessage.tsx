@@ -25,11 +25,11 @@ export function StateMessage({
       <View style={styles.badge}>
         <Icon name={icon} size={32} strokeWidth={1.75} color="primary" />
       </View>
-      <AppText role="heading" aria-live="polite" variant="headline" style={styles.text}>
+      <AppText role="heading" aria-live="polite" variant="headline" style={styles.title}>
         {title}
       </AppText>
       {description !== undefined && (
-        <AppText variant="body" color="onSurfaceVariant" style={styles.text}>
+        <AppText variant="body" color="onSurfaceVariant" style={styles.description}>
           {description}
         </AppText>
       )}
@@ -55,7 +55,8 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: PILL_RADIUS,
       backgroundColor: colors.primaryContainer,
     },
-    text: { alignSelf: "stretch", textAlign: "center" },
+    title: { alignSelf: "stretch", textAlign: "center" },
+    description: { maxWidth: 290, textAlign: "center" },
     actions: {
       alignSelf: "stretch",
       marginTop: 12,

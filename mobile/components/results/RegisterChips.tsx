@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { REGISTER_FILTER_LABELS } from "../../constants/labels";
-import { MIN_TOUCH_TARGET, PILL_RADIUS, SCREEN_MARGIN } from "../../constants/layout";
+import { MIN_TOUCH_TARGET, SCREEN_MARGIN } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import type { RegisterFilter } from "../../storage/records";
 import { Touchable } from "../button/Touchable";
 import { AppText } from "../text/AppText";
@@ -17,15 +18,9 @@ interface RegisterChipsProps {
 
 export function RegisterChips({ value, onChange }: RegisterChipsProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <ScrollView
-      role="radiogroup"
-      aria-label="Register"
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    >
+    <View role="radiogroup" aria-label="Register" style={styles.chips}>
       {REGISTER_FILTERS.map((registerFilter) => {
         const isSelected = registerFilter === value;
         return (
@@ -37,30 +32,32 @@ export function RegisterChips({ value, onChange }: RegisterChipsProps): ReactEle
             style={styles.touchTarget}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText variant="control" color={isSelected ? "onInverseSurface" : "onSurface"}>
+              <AppText variant={isNarrow ? "tag" : "control"} color={isSelected ? "onInverseSurface" : "onSurface"}>
                 {REGISTER_FILTER_LABELS[registerFilter]}
               </AppText>
             </View>
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, gap: 6 },
+    // The chips grow to fill the row, and wrap at large text sizes.
+    chips: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, flexDirection: "row", flexWrap: "wrap", columnGap: 5 },
     touchTarget: {
       flexGrow: 1,
       minWidth: MIN_TOUCH_TARGET,
       minHeight: MIN_TOUCH_TARGET,
+      paddingVertical: 3,
       justifyContent: "center",
     },
     chip: {
-      paddingHorizontal: 9,
+      paddingHorizontal: 5,
       paddingVertical: 7,
-      borderRadius: PILL_RADIUS,
+      borderRadius:
       alignItems: "center",
       backgroundColor: colors.surfaceContainer,
     },

@@ -48,7 +48,7 @@ export function ResultsHeader({
         <View style={styles.trailingNotice}>
           <Notice
             icon="funnelX"
-            message="The filter hides everything"
+            message="Nothing in this register"
             action={{
               label: "Show all",
               onPress: () => onChangeOptions({ registerFilter: "all" }),

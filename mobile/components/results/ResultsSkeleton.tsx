@@ -7,7 +7,7 @@ import { Row } from "../card/Row";
 import { Skeleton, SkeletonBar } from "../message/Skeleton";
 
 const CHIP_WIDTHS = ["12%", "21%", "20%", "22%", "16%"] as const;
-const TERM_WIDTHS = [96, 64, 120, 84, 148, 72, 108, 90];
+const TERM_WIDTHS = [96, 64, 120, 84, 148, 72, 108, 90, 132, 76];
 
 export function ResultsSkeleton(): ReactElement {
   return (

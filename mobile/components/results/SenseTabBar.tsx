@@ -94,7 +94,8 @@ const useStyles = createThemedStyles((colors) =>
     tab: {
       minWidth: MIN_TOUCH_TARGET,
       minHeight: MIN_TOUCH_TARGET,
-      paddingTop: 2,
+      paddingTop: 8,
+      paddingBottom: 6,
       justifyContent: "center",
       borderBottomWidth: 2,
       borderBottomColor: "transparent",

@@ -69,6 +69,6 @@ export function CompletionList({
 
 const styles = StyleSheet.create({
   row: { paddingRight: 4, flexDirection: "row", alignItems: "center" },
-  term: { flex: 1, minHeight: 50 },
+  term: { flex: 1 },
   text: { flex: 1 },
 });

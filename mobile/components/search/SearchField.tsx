@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
 
 import { CARD_RADIUS } from "../../constants/layout";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../../constants/typography";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
-
-// In a narrower window the placeholder does not fit at the regular size.
-const MIN_REGULAR_WIDTH = 360;
 
 interface SearchFieldProps {
   value: string;
@@ -25,7 +23,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
 
   return (

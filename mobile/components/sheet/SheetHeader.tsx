@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_TARGET } from "../../constants/layout";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { IconButton } from "../button/IconButton";
 import { AppText } from "../text/AppText";
 
@@ -13,10 +14,11 @@ interface SheetHeaderProps extends PropsWithChildren {
 
 /** The title of a sheet and its close button. `children` is the subtitle. */
 export function SheetHeader({ title, onClose, children }: SheetHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrow ? "headline" : "title"}>
           {title}
         </AppText>
         {children}

@@ -50,11 +50,11 @@ export function TermActionTiles({ term }: { term: string }): ReactElement {
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+    tiles: { flexDirection: "row", flexWrap: "wrap", columnGap: "2%", rowGap: 8 },
     // Equal widths at the default text size; a tile with a wider label grows.
     tile: {
       flexGrow: 1,
-      minWidth: "30%",
+      minWidth: "31.9%",
       paddingHorizontal: 8,
       paddingTop: 13,
       paddingBottom: 9,

@@ -53,7 +53,7 @@ describe("translations", () => {
   test("says when there is none", async () => {
     await renderApp({ url: "/term?term=show" });
 
-    expect(screen.getByText("No French translation. Try another language.")).toBeOnTheScreen();
+    expect(screen.getByText("No French translation for this term")).toBeOnTheScreen();
   });
 
   test("shows a skeleton while it loads", async () => {

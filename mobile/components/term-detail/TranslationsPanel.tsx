@@ -33,10 +33,7 @@ export function TranslationsPanel({ term }: { term: string }): ReactElement {
         <PanelError subject="translations" errorKind={request.errorKind} onRetry={request.retry} />
       )}
       {request.status === "success" && bestTranslation === undefined && (
-        <Notice
-          icon="languages"
-          message={`No ${languageName} translation. Try another language.`}
-        />
+        <Notice icon="languages" message={`No ${languageName} translation for this term`} />
       )}
       {bestTranslation !== undefined && (
         <View accessible accessibilityLanguage={targetLang} style={styles.translations}>
