@@ -32,7 +32,10 @@ export function RegisterChips({ value, onChange }: RegisterChipsProps): ReactEle
             style={styles.touchTarget}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText variant={isNarrow ? "tag" : "control"} color={isSelected ? "onInverseSurface" : "onSurface"}>
+              <AppText
+                variant={isNarrow ? "tag" : "control"}
+                color={isSelected ? "onInverseSurface" : "onSurface"}
+              >
                 {REGISTER_FILTER_LABELS[registerFilter]}
               </AppText>
             </View>
@@ -46,7 +49,13 @@ export function RegisterChips({ value, onChange }: RegisterChipsProps): ReactEle
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     // The chips grow to fill the row, and wrap at large text sizes.
-    chips: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, flexDirection: "row", flexWrap: "wrap", columnGap: 5 },
+    chips: {
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: 2,
+      flexDirection: "row",
+      flexWrap: "wrap",
+      columnGap: 5,
+    },
     touchTarget: {
       flexGrow: 1,
       minWidth: MIN_TOUCH_TARGET,
@@ -57,7 +66,7 @@ const useStyles = createThemedStyles((colors) =>
     chip: {
       paddingHorizontal: 5,
       paddingVertical: 7,
-      borderRadius:
+      borderRadius: 18,
       alignItems: "center",
       backgroundColor: colors.surfaceContainer,
     },
