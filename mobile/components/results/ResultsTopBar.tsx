@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import { FADE_DURATION_MS } from "../../constants/layout";
+import { useServices } from "../../contexts/ServicesContext";
 import { useTermActions } from "../../hooks/useTermActions";
 import { IconButton } from "../button/IconButton";
 import { TopBar } from "../screen/TopBar";
@@ -17,9 +18,15 @@ interface ResultsTopBarProps {
 
 export function ResultsTopBar({ term, isTitleVisible, canSave }: ResultsTopBarProps): ReactElement {
   const { isSaved, toggleSaved } = useTermActions(term);
+  const { createId } = useServices();
+
+  function openSearch(): void {
+    router.dismissTo({ pathname: "/", params: { focusRequestId: createId() } });
+  }
+
   return (
     <TopBar>
-      <IconButton icon="search" label="New search" onPress={() => router.dismissTo("/")} />
+      <IconButton icon="search" label="New search" onPress={openSearch} />
       {isTitleVisible && (
         <Animated.View
           entering={FadeIn.duration(FADE_DURATION_MS)}

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { CARD_RADIUS } from "../../constants/layout";
@@ -8,9 +9,14 @@ import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
 
+// A native field accepts focus only once the screen transition has attached it to the window.
+const FOCUS_DELAY_MS = 300;
+
 interface SearchFieldProps {
   value: string;
   isInvalid: boolean;
+  /** Each new value focuses the field. */
+  focusRequestId: string | undefined;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
 }
@@ -18,6 +24,7 @@ interface SearchFieldProps {
 export function SearchField({
   value,
   isInvalid,
+  focusRequestId,
   onChangeText,
   onSubmit,
 }: SearchFieldProps): ReactElement {
@@ -25,11 +32,26 @@ export function SearchField({
   const colors = useColors();
   const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
+  const navigation = useNavigation();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (focusRequestId === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      if (navigation.isFocused()) {
+        inputRef.current?.focus();
+      }
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [focusRequestId, navigation]);
 
   return (
     <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
       <Icon name="search" color={isFocused && !isInvalid ? "primary" : "onSurfaceVariant"} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label="Word or expression"
         placeholder="Type a word or expression"

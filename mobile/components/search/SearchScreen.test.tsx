@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 
 import { buildTerms } from "../../services/fakes/builders";
 import { advanceTime, flushUpdates, renderApp } from "../../testing/renderApp";
@@ -17,6 +18,19 @@ async function typeAndAwaitCompletions(text: string) {
   await advanceTime(250);
   await flushUpdates();
 }
+
+test("New search opens Search from any tab and focuses the field", async () => {
+  const services = createSampleServices();
+  storeSavedTerms(services, ["dodge"]);
+  await renderApp({ url: "/saved", services });
+  await press("dodge, Today");
+  const focusField = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  await press("New search");
+  await advanceTime(300);
+
+  expect(focusField).toHaveBeenCalledTimes(1);
+});
 
 describe("input rules", () => {
   test.each([

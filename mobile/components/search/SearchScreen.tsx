@@ -1,5 +1,6 @@
 import { cleanQueryText, getQueryError, MAX_QUERY_LENGTH } from "@akin/contract";
 import type { QueryErrorCode } from "@akin/contract";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -22,6 +23,7 @@ const QUERY_ERROR_MESSAGES: Record<QueryErrorCode, string> = {
 };
 
 export function SearchScreen(): ReactElement {
+  const { focusRequestId } = useLocalSearchParams<{ focusRequestId?: string }>();
   const [input, setInput] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const completions = useAutocomplete(input);
@@ -57,6 +59,7 @@ export function SearchScreen(): ReactElement {
         <SearchField
           value={input}
           isInvalid={visibleErrorCode !== null}
+          focusRequestId={focusRequestId}
           onChangeText={changeInput}
           onSubmit={submitInput}
         />
