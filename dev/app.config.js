@@ -8,7 +8,6 @@ module.exports = {
   orientation: appConfig.orientation,
   userInterfaceStyle: appConfig.userInterfaceStyle,
   experiments: appConfig.experiments,
-  icon: "../mobile/assets/images/icon.png",
   platforms: [...appConfig.platforms, "web"],
   web: { bundler: "metro", output: "single" },
 };
