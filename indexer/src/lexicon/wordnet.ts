@@ -146,10 +146,10 @@ export function readWordNet(): WordNet {
   return { synsets, sensesByLemma: readSenses(synsets, synsetIds) };
 }
 
-export function getRelatedSynsets(wordNet: WordNet, synset: Synset, symbol: string): Synset[] {
+export function getRelatedSynsets(synsets: Synset[], synset: Synset, symbol: string): Synset[] {
   return synset.pointers
     .filter((pointer) => pointer.symbol === symbol)
-    .map((pointer) => wordNet.synsets[pointer.targetId]);
+    .map((pointer) => synsets[pointer.targetId]);
 }
 
 /** Returns the senses in which `lemma` is written in lowercase, which excludes names. */

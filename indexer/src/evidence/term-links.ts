@@ -1,0 +1,42 @@
+import type { ThesaurusLists } from "../tables/thesaurus-table";
+import { raiseToMaximum } from "../utils/collections";
+import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
+import { type SparseMatrix, SparseMatrixBuilder } from "./sparse-matrix";
+
+/** Links each term of the register lexicon to its plain equivalents, the first ones strongest. */
+export function buildEquivalentMatrix(entries: Entry[]): SparseMatrix {
+  const builder = new SparseMatrixBuilder();
+  for (const { meanings } of entries) {
+    const row = new Map<number, number>();
+    for (const { equivalentIds } of meanings) {
+      equivalentIds.forEach((id, index) => raiseToMaximum(row, id, 1 / (1 + 0.15 * index)));
+    }
+    builder.addRow(row);
+  }
+  return builder.build();
+}
+
+/**
+ * Links each entry to the entries of its word class that the thesaurus lists under its term. Each
+ * row has length 1.
+ */
+export function buildThesaurusMatrix(lists: ThesaurusLists, vocabulary: Vocabulary): SparseMatrix {
+  const entriesByIndex = lists.terms.map((term) => vocabulary.findEntries(term));
+  const termIndexes = new Map(lists.terms.map((term, index) => [term, index]));
+  const builder = new SparseMatrixBuilder();
+  for (const { term, pos } of vocabulary.entries) {
+    const ids = new Set<number>();
+    const termIndex = termIndexes.get(term);
+    for (const relatedIndex of termIndex === undefined ? [] : lists.relatedIndexes[termIndex]) {
+      const related = entriesByIndex[relatedIndex].find((entry) => entry.pos === pos);
+      if (related) {
+        ids.add(related.id);
+      }
+    }
+    for (const id of ids) {
+      builder.addValue(id, 1 / Math.sqrt(ids.size));
+    }
+    builder.endRow();
+  }
+  return builder.build();
+}

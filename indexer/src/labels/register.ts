@@ -1,0 +1,57 @@
+import type { Register } from "@akin/contract";
+
+import type { OffensiveTerms } from "../lexicon/offensive-terms";
+import { findSynsetUsage, type SynsetUsage } from "../lexicon/synset-usage";
+import type { Synset } from "../lexicon/wordnet";
+import type { ScoredCandidate } from "../ranking/score-senses";
+import { findMaximum } from "../utils/collections";
+import type { Entry } from "../vocabulary/vocabulary";
+
+const REGISTER_BY_USAGE: Record<SynsetUsage, Register> = {
+  offensive: "slang",
+  obscene: "slang",
+  slang: "slang",
+  informal: "familiar",
+  dated: "literary",
+  formal: "literary",
+};
+
+export interface RegisterContext {
+  synsets: Synset[];
+  offensiveTerms: OffensiveTerms;
+  /** Identifies the sense: the entry ids of the headword and of its leading suggestions. */
+  senseEntryIds: number[];
+}
+
+function findLexiconRegister(entry: Entry, senseEntryIds: number[]): Register | undefined {
+  const matches = entry.meanings
+    .map(({ register, scope, equivalentIds }) => ({
+      register,
+      scope,
+      overlap: equivalentIds.filter((id) => senseEntryIds.includes(id)).length,
+    }))
+    .filter(({ scope, overlap }) => scope === "all" || overlap > 0);
+  return findMaximum(matches, ({ overlap }) => overlap)?.register;
+}
+
+function findWordNetRegister(
+  { candidate: { entry }, link }: ScoredCandidate,
+  synsets: Synset[]
+): Register | undefined {
+  const synsetId = entry.senses.length === 1 ? entry.senses[0].synset.id : link.relatedSynsetId;
+  const usage = synsetId >= 0 ? findSynsetUsage(synsets, synsets[synsetId], entry.term) : null;
+  return usage ? REGISTER_BY_USAGE[usage] : undefined;
+}
+
+/** Returns the register of a suggestion in its sense, from the most specific source that has one. */
+export function getRegister(scored: ScoredCandidate, context: RegisterContext): Register {
+  const { entry } = scored.candidate;
+  if (context.offensiveTerms.isProfanity(entry.term)) {
+    return "slang";
+  }
+  return (
+    findLexiconRegister(entry, context.senseEntryIds) ??
+    findWordNetRegister(scored, context.synsets) ??
+    entry.register
+  );
+}

@@ -1,0 +1,73 @@
+import type { LexicalGraph } from "../evidence/lexical-graph";
+import { getRegister } from "../labels/register";
+import type { OffensiveTerms } from "../lexicon/offensive-terms";
+import { ExclusionRules } from "../selection/exclusions";
+import {
+  BOLD_ROW_COUNT,
+  type SelectedCandidate,
+  selectSuggestions,
+} from "../selection/select-suggestions";
+import { formatGloss } from "../senses/gloss";
+import { mergeSenses, type SenseCluster } from "../senses/merge-senses";
+import type { SenseGroup } from "../senses/sense-group";
+import { getUsageWeight } from "../vocabulary/entry-frequencies";
+import type { Entry } from "../vocabulary/vocabulary";
+import { HeadwordAnalyzer } from "./headword-analyzer";
+import type { Network } from "./network";
+import { scoreSenses } from "./score-senses";
+
+/** Runs the stages from candidates to labelled sense groups, for one entry at a time. */
+export class EntryRanker {
+  private readonly analyzer: HeadwordAnalyzer;
+  private readonly exclusionRules: ExclusionRules;
+
+  constructor(
+    private readonly graph: LexicalGraph,
+    private readonly network: Network,
+    private readonly offensiveTerms: OffensiveTerms
+  ) {
+    this.analyzer = new HeadwordAnalyzer(graph);
+    this.exclusionRules = new ExclusionRules(graph, offensiveTerms);
+  }
+
+  findClusters(headword: Entry): SenseCluster<SelectedCandidate>[] {
+    const analysis = this.analyzer.analyzeHeadword(headword);
+    const senses = scoreSenses(analysis, this.network);
+    return selectSuggestions(
+      headword,
+      mergeSenses(senses),
+      this.exclusionRules.createTest(analysis)
+    );
+  }
+
+  rankEntry(headword: Entry): SenseGroup[] {
+    return this.findClusters(headword)
+      .filter((cluster) => cluster.candidates.length > 0)
+      .map((cluster) => this.labelCluster(headword, cluster));
+  }
+
+  private labelCluster(headword: Entry, cluster: SenseCluster<SelectedCandidate>): SenseGroup {
+    const { synset } = cluster.seeds[0];
+    const leadingCandidates = cluster.candidates.slice(0, BOLD_ROW_COUNT);
+    const registerContext = {
+      synsets: this.graph.synsets,
+      offensiveTerms: this.offensiveTerms,
+      senseEntryIds: [headword.id, ...leadingCandidates.map(({ candidate }) => candidate.entry.id)],
+    };
+    return {
+      headword: headword.term,
+      pos: headword.pos,
+      key: String(synset.offset),
+      gloss: formatGloss(synset.definition),
+      synsetIds: cluster.seeds.filter((seed) => !seed.isBorrowed).map((seed) => seed.synset.id),
+      usageWeight: getUsageWeight(headword) * cluster.probability,
+      terms: cluster.candidates.map((scored) => ({
+        term: scored.candidate.entry.term,
+        displayText: scored.candidate.entry.displayText,
+        fit: scored.fit,
+        relation: scored.relation,
+        register: getRegister(scored, registerContext),
+      })),
+    };
+  }
+}

@@ -1,0 +1,192 @@
+import { EVIDENCE, type EvidenceTable } from "../evidence/evidence-table";
+import type { SenseLink, SenseProfile } from "../senses/sense-profiles";
+import type { Entry } from "../vocabulary/vocabulary";
+import type { Candidate } from "./candidates";
+
+export const FEATURE_FAMILIES = [
+  "dictionaries",
+  "parallelText",
+  "wordNet",
+  "glosses",
+  "neighbors",
+  "priority",
+  "thesaurus",
+  "wordVectors",
+  "lexicon",
+  "frequency",
+  "form",
+  "senses",
+] as const;
+
+export type FeatureFamily = (typeof FEATURE_FAMILIES)[number];
+
+/** A headword and one of its candidates. */
+export interface Pair {
+  headword: Entry;
+  candidate: Candidate;
+  /** The candidate's index in priority order. */
+  rank: number;
+  topPriority: number;
+  evidence: EvidenceTable;
+}
+
+/** A pair, seen from one sense of the headword. */
+export interface SensePair {
+  profile: SenseProfile;
+  link: SenseLink;
+}
+
+export interface Feature<Input> {
+  name: string;
+  family: FeatureFamily;
+  compute: (input: Input) => number;
+}
+
+/** Spreads probabilities, which span orders of magnitude, over a range that a network can use. */
+function compress(value: number): number {
+  return Math.log1p(30 * value);
+}
+
+function createEvidenceFeature(
+  name: keyof typeof EVIDENCE,
+  family: FeatureFamily,
+  transform: (value: number) => number = compress
+): Feature<Pair> {
+  const column = EVIDENCE[name];
+  return {
+    name,
+    family,
+    compute: ({ candidate, evidence }) => transform(evidence.get(candidate.entry.id, column)),
+  };
+}
+
+function createFeature<Input>(
+  name: string,
+  family: FeatureFamily,
+  compute: (input: Input) => number | boolean
+): Feature<Input> {
+  return { name, family, compute: (input) => Number(compute(input)) };
+}
+
+function computeCommonPrefixShare(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) {
+    length++;
+  }
+  return length / Math.min(first.length, second.length);
+}
+
+const createPairFeature = createFeature<Pair>;
+const createSenseFeature = createFeature<SensePair>;
+
+export const PAIR_FEATURES: Feature<Pair>[] = [
+  // P(candidate | headword) through a foreign word, summed over languages; the same in reverse;
+  // and the number of languages that link the two.
+  createEvidenceFeature("dictionaryForward", "dictionaries"),
+  createEvidenceFeature("dictionaryReverse", "dictionaries"),
+  createEvidenceFeature("dictionaryLanguages", "dictionaries", Math.log1p),
+  // The same, for terms that one dictionary sense lists together.
+  createEvidenceFeature("senseListForward", "dictionaries"),
+  createEvidenceFeature("senseListReverse", "dictionaries"),
+  createEvidenceFeature("senseListLanguages", "dictionaries", Math.log1p),
+  // The same, through word alignments in parallel text.
+  createEvidenceFeature("alignmentForward", "parallelText"),
+  createEvidenceFeature("alignmentReverse", "parallelText"),
+  createEvidenceFeature("alignmentLanguages", "parallelText", Math.log1p),
+  // WordNet relations, weighted by the probability of the headword's or the candidate's sense.
+  createEvidenceFeature("wordNetForward", "wordNet"),
+  createEvidenceFeature("wordNetReverse", "wordNet"),
+  // The synonymy of the two terms' bases in another word class.
+  createEvidenceFeature("derivation", "wordNet"),
+  // The candidate in the headword's definitions, and the headword in the candidate's.
+  createEvidenceFeature("glossForward", "glosses"),
+  createEvidenceFeature("glossReverse", "glosses"),
+  // Paths through a common neighbor, and the overlap of the two neighbor lists.
+  createEvidenceFeature("secondOrder", "neighbors"),
+  createPairFeature("neighborCosine", "neighbors", ({ candidate }) =>
+    Math.sqrt(candidate.neighborCosine)
+  ),
+  // The fixed scores that selected the candidate, absolute and against its competitors.
+  createPairFeature("directStrength", "neighbors", ({ candidate }) =>
+    Math.sqrt(candidate.directStrength)
+  ),
+  createPairFeature(
+    "relativePriority",
+    "priority",
+    (pair) => pair.candidate.priority / pair.topPriority
+  ),
+  createPairFeature("priorityRank", "priority", ({ rank }) => Math.log1p(rank)),
+  // Each term in the other's thesaurus list, and the overlap of the two lists.
+  createEvidenceFeature("thesaurusForward", "thesaurus", Number),
+  createEvidenceFeature("thesaurusReverse", "thesaurus", Number),
+  createPairFeature("thesaurusCosine", "thesaurus", ({ candidate }) =>
+    Math.sqrt(candidate.thesaurusCosine)
+  ),
+  // The similarity of the contexts in which the two terms occur.
+  createPairFeature("vectorCosine", "wordVectors", ({ candidate }) => candidate.vectorCosine ?? 0),
+  createPairFeature(
+    "lacksVector",
+    "wordVectors",
+    ({ candidate }) => candidate.vectorCosine === null
+  ),
+  // The register lexicon gives one term as a plain equivalent of the other.
+  createEvidenceFeature("plainEquivalent", "lexicon", Number),
+  createEvidenceFeature("markedEquivalent", "lexicon", Number),
+  // How common, how widely attested and how ambiguous each term is.
+  createPairFeature("spokenZipf", "frequency", ({ candidate }) => candidate.entry.spokenZipf),
+  createPairFeature("writtenZipf", "frequency", ({ candidate }) => candidate.entry.writtenZipf),
+  createPairFeature("languageCount", "frequency", ({ candidate }) =>
+    Math.sqrt(candidate.entry.languageCount)
+  ),
+  createPairFeature("classShare", "frequency", ({ candidate }) => candidate.entry.classShare),
+  createPairFeature("senseCount", "frequency", ({ candidate }) =>
+    Math.log1p(candidate.entry.senses.length)
+  ),
+  createPairFeature("headwordSpokenZipf", "frequency", ({ headword }) =>
+    Math.max(2.5, headword.spokenZipf)
+  ),
+  createPairFeature("headwordWrittenZipf", "frequency", ({ headword }) =>
+    Math.max(2.5, headword.writtenZipf)
+  ),
+  // The shape of the two terms.
+  createPairFeature("isPhrase", "form", ({ candidate }) => candidate.entry.words.length > 1),
+  createPairFeature("length", "form", ({ candidate }) => Math.log(candidate.entry.term.length)),
+  createPairFeature("containsHeadword", "form", (pair) =>
+    pair.candidate.entry.term.includes(pair.headword.term)
+  ),
+  createPairFeature("commonPrefix", "form", (pair) =>
+    computeCommonPrefixShare(pair.headword.term, pair.candidate.entry.term)
+  ),
+  createPairFeature("isNoun", "form", ({ headword }) => headword.pos === "noun"),
+  createPairFeature("isVerb", "form", ({ headword }) => headword.pos === "verb"),
+  createPairFeature("isAdverb", "form", ({ headword }) => headword.pos === "adv"),
+];
+
+/** A borrowed synset belongs to the headword's synonyms, so its relations count for less. */
+const BORROWED_RELATION_WEIGHT = 0.6;
+
+function createRelationFeature(name: string, relation: SenseLink["relation"]): Feature<SensePair> {
+  return createSenseFeature(name, "wordNet", ({ link, profile }) => {
+    const weight = profile.seed.isBorrowed ? BORROWED_RELATION_WEIGHT : 1;
+    return link.relation === relation ? weight : 0;
+  });
+}
+
+/** `SenseLink` and `SenseProfile` document the values that these features read. */
+export const SENSE_FEATURES: Feature<SensePair>[] = [
+  createRelationFeature("isSameSynset", "same"),
+  createRelationFeature("isSimilar", "similar"),
+  createRelationFeature("isHypernym", "hypernym"),
+  createRelationFeature("isHyponym", "hyponym"),
+  createRelationFeature("isSibling", "sibling"),
+  createSenseFeature("relatedSenseProbability", "wordNet", ({ link }) =>
+    Math.sqrt(link.relatedSenseProbability)
+  ),
+  createSenseFeature("glossWeight", "glosses", ({ link }) => link.glossWeight),
+  createSenseFeature("vectorAffinity", "wordVectors", ({ link }) => link.vectorAffinity),
+  createSenseFeature("neighborAffinity", "senses", ({ link }) => Math.sqrt(link.neighborAffinity)),
+  createSenseFeature("relativeCloseness", "senses", ({ link }) => link.relativeCloseness),
+  createSenseFeature("sensePivotScore", "senses", ({ link }) => compress(5 * link.pivotScore)),
+];
+
+export const FEATURES = [...PAIR_FEATURES, ...SENSE_FEATURES];

@@ -1,0 +1,72 @@
+import type { LexicalGraph } from "../evidence/lexical-graph";
+import type { OffensiveTerms } from "../lexicon/offensive-terms";
+import { findSynsetUsage } from "../lexicon/synset-usage";
+import type { HeadwordAnalysis } from "../ranking/headword-analyzer";
+import type { ScoredCandidate } from "../ranking/score-senses";
+import type { SenseSeed } from "../senses/sense-seeds";
+import type { Entry } from "../vocabulary/vocabulary";
+import { OppositeDetector } from "./opposites";
+import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } from "./word-forms";
+
+/** `seeds` are the senses of the group that would list the candidate. */
+export type ExclusionTest = (scored: ScoredCandidate, seeds: SenseSeed[]) => boolean;
+
+/** A reader takes "gather" or "lower" for a verb, so as nouns they need a WordNet relation. */
+const MIN_CLASS_SHARE = 0.1;
+
+/** Recognizes the candidates that no score can make acceptable. */
+export class ExclusionRules {
+  private readonly oppositeDetector: OppositeDetector;
+
+  constructor(
+    private readonly graph: LexicalGraph,
+    private readonly offensiveTerms: OffensiveTerms
+  ) {
+    this.oppositeDetector = new OppositeDetector(graph);
+  }
+
+  /** The returned test is valid until the next call. */
+  createTest({ headword, candidates, profiles }: HeadwordAnalysis): ExclusionTest {
+    this.oppositeDetector.setSenses(
+      headword,
+      profiles.map(({ seed }) => seed.synset)
+    );
+    const truncatedVerbs = findTruncatedVerbs(candidates);
+    return (scored, seeds) => {
+      const { entry } = scored.candidate;
+      const isAlwaysExcluded =
+        this.isOffensive(headword, scored, seeds) ||
+        (headword.pos === "verb" && isPartOf(entry, headword)) ||
+        areInflections(headword, entry) ||
+        areSpellingVariants(headword, entry);
+      if (isAlwaysExcluded || scored.isListed) {
+        return isAlwaysExcluded;
+      }
+      // These heuristics yield to a source that lists the candidate as a synonym in the sense.
+      return (
+        (entry.classShare < MIN_CLASS_SHARE && scored.link.relation === null) ||
+        truncatedVerbs.has(entry) ||
+        isPartOf(entry, headword) ||
+        isPartOf(headword, entry) ||
+        this.oppositeDetector.isOpposite(headword, scored.candidate) ||
+        seeds.some(({ synset }) => this.oppositeDetector.isContrastingSibling(scored, synset))
+      );
+    };
+  }
+
+  private isOffensive(
+    headword: Entry,
+    { candidate, link }: ScoredCandidate,
+    seeds: SenseSeed[]
+  ): boolean {
+    const { synsets } = this.graph;
+    const { term } = candidate.entry;
+    return (
+      this.offensiveTerms.isSlur(term) ||
+      this.offensiveTerms.isDemeaningFor(term, [headword.term]) ||
+      seeds.some(({ synset }) => this.offensiveTerms.isDemeaningFor(term, synset.members)) ||
+      (link.relatedSynsetId >= 0 &&
+        findSynsetUsage(synsets, synsets[link.relatedSynsetId], term) === "offensive")
+    );
+  }
+}

@@ -1,0 +1,153 @@
+import type { LexicalGraph } from "../evidence/lexical-graph";
+import { computeRowDotProduct, SparseAccumulator, visitRow } from "../evidence/sparse-matrix";
+import { computeDotProduct, getVector } from "../evidence/word-vectors";
+import { getRelatedSynsets, POINTER_SYMBOLS, type Synset } from "../lexicon/wordnet";
+import type { Candidate } from "../ranking/candidates";
+import type { ScoredCandidate } from "../ranking/score-senses";
+import type { Entry } from "../vocabulary/vocabulary";
+
+const NEGATIVE_PREFIX = /^(?:un|in|im|il|ir|dis|non-?|anti-?|mis|de|a|not )$/;
+const CONTRASTING_AFFIXES: [RegExp, string][] = [
+  [/less(?=ly$|ness$|$)/, "ful"],
+  [/^over/, "under"],
+  [/^up/, "down"],
+  [/^pre/, "post"],
+  [/^hyper/, "hypo"],
+  [/^micro/, "macro"],
+  [/^ex/, "in"],
+  [/^ex/, "im"],
+  [/^out/, "in"],
+  [/\boff\b/, "on"],
+  [/\bout\b/, "in"],
+  [/\bup\b/, "down"],
+];
+/** A rarer sense of the headword does not make a common synonym an opposite. */
+const MIN_SENSE_PROBABILITY = 0.02;
+const MIN_CONTRAST_COSINE = 0.9;
+
+function negates(term: string, base: string): boolean {
+  const hasNegativePrefix =
+    term.endsWith(base) && NEGATIVE_PREFIX.test(term.slice(0, -base.length));
+  return (
+    hasNegativePrefix ||
+    CONTRASTING_AFFIXES.some(([affix, opposite]) => term.replace(affix, opposite) === base)
+  );
+}
+
+/** True for pairs such as "happy" and "unhappy", or "turn on" and "turn off". */
+export function areMorphologicalOpposites(first: string, second: string): boolean {
+  const sharesAnEnd = first.at(-1) === second.at(-1) || first[0] === second[0];
+  return sharesAnEnd && (negates(first, second) || negates(second, first));
+}
+
+/** Recognizes the opposites of one headword at a time. */
+export class OppositeDetector {
+  private readonly antonymIds = new Set<number>();
+  private readonly indirectAntonymIds = new Set<number>();
+  private readonly antonymNeighbors: SparseAccumulator;
+  private antonymNorm = 0;
+
+  constructor(private readonly graph: LexicalGraph) {
+    this.antonymNeighbors = new SparseAccumulator(graph.entries.length);
+  }
+
+  /** Collects the antonyms of `senseSynsets`, which are the senses of the next headword. */
+  setSenses(headword: Entry, senseSynsets: Synset[]): void {
+    const { synsets, links, neighbors } = this.graph;
+    this.antonymIds.clear();
+    this.indirectAntonymIds.clear();
+    for (const synset of senseSynsets) {
+      for (const antonym of getRelatedSynsets(synsets, synset, POINTER_SYMBOLS.antonym)) {
+        this.addMembers(this.antonymIds, antonym);
+      }
+      for (const antonym of this.findIndirectAntonyms(synset)) {
+        this.addMembers(this.indirectAntonymIds, antonym);
+      }
+    }
+    this.addDerivedAntonyms(headword);
+    this.antonymIds.delete(headword.id);
+
+    this.antonymNeighbors.clear();
+    visitRow(links.wordNet.senses, headword.id, (synsetId, probability) => {
+      const synset = synsets[synsetId];
+      if (probability < MIN_SENSE_PROBABILITY) {
+        return;
+      }
+      for (const antonym of getRelatedSynsets(synsets, synset, POINTER_SYMBOLS.antonym)) {
+        visitRow(links.wordNet.members, antonym.id, (entryId, antonymProbability) =>
+          this.antonymNeighbors.addRow(neighbors, entryId, probability * antonymProbability)
+        );
+      }
+    });
+    this.antonymNorm = this.antonymNeighbors.computeNorm();
+  }
+
+  isOpposite(headword: Entry, { entry, neighborCosine, directStrength }: Candidate): boolean {
+    if (this.antonymIds.has(entry.id)) {
+      return true;
+    }
+    const isSuspect =
+      this.indirectAntonymIds.has(entry.id) || areMorphologicalOpposites(headword.term, entry.term);
+    // "invaluable" and "valuable" look like opposites, but translations show that they are not.
+    if (isSuspect && directStrength < 0.4) {
+      return true;
+    }
+    return this.computeAntonymCosine(entry) > neighborCosine;
+  }
+
+  /**
+   * True for two terms under one heading whose definitions differ in a detail and whose
+   * translations differ: "north" and "east", "uncle" and "nephew".
+   */
+  isContrastingSibling({ candidate, link }: ScoredCandidate, synset: Synset): boolean {
+    if (link.relation !== "sibling" || candidate.sharedLanguageCount >= 2) {
+      return false;
+    }
+    const { glossVectors } = this.graph;
+    const cosine = computeDotProduct(
+      glossVectors,
+      link.relatedSynsetId,
+      getVector(glossVectors, synset.id)
+    );
+    return cosine >= MIN_CONTRAST_COSINE;
+  }
+
+  private computeAntonymCosine(entry: Entry): number {
+    const { indexes, values } = this.antonymNeighbors;
+    return indexes.length === 0
+      ? 0
+      : computeRowDotProduct(this.graph.neighbors, entry.id, values) / this.antonymNorm;
+  }
+
+  private addMembers(ids: Set<number>, synset: Synset): void {
+    visitRow(this.graph.links.wordNet.members, synset.id, (entryId) => ids.add(entryId));
+  }
+
+  /** Returns the antonyms of the synset's cluster head or hypernym, and the synsets under them. */
+  private findIndirectAntonyms(synset: Synset): Synset[] {
+    const { synsets } = this.graph;
+    const isAdjective = synset.pos === "adj";
+    const parentSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hypernym;
+    const childSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hyponym;
+    return [synset, ...getRelatedSynsets(synsets, synset, parentSymbol)]
+      .flatMap((source) => getRelatedSynsets(synsets, source, POINTER_SYMBOLS.antonym))
+      .flatMap((antonym) => [antonym, ...getRelatedSynsets(synsets, antonym, childSymbol)]);
+  }
+
+  /** "buyer" and "seller" are opposites because "buy" and "sell" are. */
+  private addDerivedAntonyms(headword: Entry): void {
+    const { synsets, entries, links } = this.graph;
+    visitRow(links.wordNet.derivations, headword.id, (baseId) => {
+      const baseAntonymIds = new Set<number>();
+      for (const { synset } of entries[baseId].senses) {
+        for (const antonym of getRelatedSynsets(synsets, synset, POINTER_SYMBOLS.antonym)) {
+          this.addMembers(baseAntonymIds, antonym);
+        }
+      }
+      baseAntonymIds.delete(baseId);
+      for (const antonymId of baseAntonymIds) {
+        visitRow(links.wordNet.derivations, antonymId, (id) => this.indirectAntonymIds.add(id));
+      }
+    });
+  }
+}

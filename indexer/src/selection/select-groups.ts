@@ -1,0 +1,47 @@
+import type { FunctionWordSet } from "../lexicon/function-words";
+import { addFunctionWordGroups } from "../senses/function-word-groups";
+import type { SenseGroup, SenseGroups } from "../senses/sense-group";
+import { computeSum } from "../utils/collections";
+
+const MIN_GROUP_SIZE = 3;
+const MAX_GROUP_COUNT = 12;
+/** A meaning with this share of the headword's use keeps its group however few terms it has. */
+const MAIN_MEANING_SHARE = 0.35;
+
+/** Removes suggestions that have no results themselves, until every remaining one has. */
+export function removeDeadEnds(groups: SenseGroups): void {
+  let headwordCount;
+  do {
+    headwordCount = groups.size;
+    for (const [headword, headwordGroups] of groups) {
+      for (const group of headwordGroups) {
+        group.terms = group.terms.filter(({ term }) => groups.has(term));
+      }
+      if (headwordGroups.every((group) => group.terms.length === 0)) {
+        groups.delete(headword);
+      }
+    }
+  } while (groups.size < headwordCount);
+}
+
+/** Returns the groups of one headword that are worth a section, the most used first. */
+export function selectGroups(groups: SenseGroup[]): SenseGroup[] {
+  const totalWeight = computeSum(groups.map((group) => group.usageWeight));
+  const ordered = groups
+    .filter((group) => group.terms.length > 0)
+    .sort((first, second) => second.usageWeight - first.usageWeight);
+  const sizeable = ordered.filter(
+    (group) =>
+      group.terms.length >= MIN_GROUP_SIZE || group.usageWeight >= MAIN_MEANING_SHARE * totalWeight
+  );
+  return sizeable.length > 0 ? sizeable.slice(0, MAX_GROUP_COUNT) : ordered.slice(0, 1);
+}
+
+/** Completes the ranked `groups` in place, leaving for each headword what the app shows. */
+export function finalizeGroups(groups: SenseGroups, functionWordSets: FunctionWordSet[]): void {
+  addFunctionWordGroups(groups, functionWordSets);
+  removeDeadEnds(groups);
+  for (const [headword, headwordGroups] of groups) {
+    groups.set(headword, selectGroups(headwordGroups));
+  }
+}

@@ -1,0 +1,84 @@
+import { foldTerm } from "@akin/contract";
+
+import { getInflectedForms } from "../lexicon/inflections";
+import type { Candidate } from "../ranking/candidates";
+import { memoize } from "../utils/memoize";
+import type { Entry } from "../vocabulary/vocabulary";
+
+const TRAILING_PREPOSITION = / (?:of|with|from|to|on|upon|for|into|at|against)$/;
+
+/** Sounds that English spells in more than one way. */
+const SPELLING_ALTERNATIONS: [RegExp, string][] = [
+  [/ph/g, "f"],
+  [/ough|ow/g, "o"],
+  [/ck|que|ch|[kq]/g, "c"],
+  [/z/g, "s"],
+  [/re$/, "er"],
+  [/(?<=.)e$/, ""],
+  [/h/g, ""],
+  [/[aeiouy]+/g, "a"],
+  [/(.)\1/g, "$1"],
+];
+
+function reduceSpelling(term: string): string {
+  return SPELLING_ALTERNATIONS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    foldTerm(term)
+  );
+}
+
+export const getReducedSpelling = memoize((entry: Entry) => reduceSpelling(entry.term));
+
+function countSharedSenses(first: Entry, second: Entry): number {
+  return first.senses.filter(({ synset }) => second.senses.some((sense) => sense.synset === synset))
+    .length;
+}
+
+/**
+ * True for two spellings of one word that the vocabulary keeps apart: "adviser" and "advisor",
+ * "enquire" and "inquire". They sound alike, and the rarer one has few senses of its own.
+ */
+export function areSpellingVariants(first: Entry, second: Entry): boolean {
+  if (getReducedSpelling(first) !== getReducedSpelling(second)) {
+    return false;
+  }
+  const senseCount = Math.min(first.senses.length, second.senses.length);
+  return senseCount === 0 || countSharedSenses(first, second) > senseCount / 2;
+}
+
+const getEntryInflections = memoize((entry: Entry) => getInflectedForms(entry.term, entry.pos));
+
+export function areInflections(first: Entry, second: Entry): boolean {
+  return (
+    getEntryInflections(first).includes(second.term) ||
+    getEntryInflections(second).includes(first.term)
+  );
+}
+
+/** True if the words of `part` occur in `whole`, in order and adjacent. */
+export function isPartOf(part: Entry, whole: Entry): boolean {
+  return (
+    part.words.length < whole.words.length &&
+    whole.words.some((_, start) =>
+      part.words.every((word, index) => word === whole.words[start + index])
+    )
+  );
+}
+
+/**
+ * Returns the verbs that match the headword only together with a preposition: "dispose" when
+ * "dispose of" is the more strongly linked candidate.
+ */
+export function findTruncatedVerbs(candidates: Candidate[]): Set<Entry> {
+  const phraseStrengths = new Map<string, number>();
+  for (const { entry, directStrength } of candidates) {
+    if (entry.pos === "verb" && TRAILING_PREPOSITION.test(entry.term)) {
+      const verb = entry.term.replace(TRAILING_PREPOSITION, "");
+      phraseStrengths.set(verb, Math.max(directStrength, phraseStrengths.get(verb) ?? 0));
+    }
+  }
+  const truncated = candidates.filter(
+    ({ entry, directStrength }) => directStrength < (phraseStrengths.get(entry.term) ?? 0)
+  );
+  return new Set(truncated.map(({ entry }) => entry));
+}
