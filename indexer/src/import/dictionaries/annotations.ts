@@ -50,7 +50,3 @@ export function expandAlternatives(text: string): string[] {
   }
   return phrases.map((phrase) => phrase.trim());
 }
-
-export function countWords(text: string): number {
-  return text.split(" ").length;
-}

@@ -1,6 +1,7 @@
 import { cleanQueryText, getQueryError, type PartOfSpeech } from "@akin/contract";
 
-import { collapseSpaces, countWords, expandAlternatives, removeAnnotations } from "./annotations";
+import { countWords } from "../../utils/count-words";
+import { collapseSpaces, expandAlternatives, removeAnnotations } from "./annotations";
 
 export interface EnglishTerm {
   text: string;

@@ -1,6 +1,7 @@
 import { cleanQueryText } from "@akin/contract";
 
-import { collapseSpaces, countWords, expandAlternatives, removeAnnotations } from "./annotations";
+import { countWords } from "../../utils/count-words";
+import { collapseSpaces, expandAlternatives, removeAnnotations } from "./annotations";
 
 const MAX_WORD_COUNT = 7;
 const MAX_LENGTH = 60;

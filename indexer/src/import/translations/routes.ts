@@ -1,0 +1,64 @@
+import { addToTotal, appendToList } from "../../utils/collections";
+import type { BridgeDictionary } from "./bridge-dictionaries";
+import { decayByIndex, type DirectLinks } from "./direct-links";
+import type { BridgeLink, Route } from "./triangulate";
+
+const SENSE_DECAY_RATE = 0.3;
+
+function reverseDictionary({
+  sourceLanguage,
+  targetLanguage,
+  pairs,
+}: BridgeDictionary): BridgeDictionary {
+  return {
+    sourceLanguage: targetLanguage,
+    targetLanguage: sourceLanguage,
+    pairs: pairs.map((pair) => ({ ...pair, source: pair.target, target: pair.source })),
+  };
+}
+
+/** Returns the `dictionaries` that have `language`, each turned so that it is the target. */
+export function selectDictionariesTo(
+  language: string,
+  dictionaries: BridgeDictionary[]
+): BridgeDictionary[] {
+  return [
+    ...dictionaries.filter(({ targetLanguage }) => targetLanguage === language),
+    ...dictionaries
+      .filter(({ sourceLanguage }) => sourceLanguage === language)
+      .map(reverseDictionary),
+  ];
+}
+
+/** Returns one route for each intermediate language. All `dictionaries` have the same target. */
+export function buildRoutes(
+  dictionaries: BridgeDictionary[],
+  directLinksByLanguage: Map<string, DirectLinks>
+): Route[] {
+  return [...directLinksByLanguage].map(([language, directLinks]) => {
+    const bridgeLinks = new Map<string, BridgeLink[]>();
+    for (const { pairs } of dictionaries.filter(
+      ({ sourceLanguage }) => sourceLanguage === language
+    )) {
+      for (const { source, target, pos, senseIndex } of pairs) {
+        appendToList(bridgeLinks, source, {
+          target,
+          pos,
+          weight: decayByIndex(senseIndex, SENSE_DECAY_RATE),
+        });
+      }
+    }
+    return { directLinks, bridgeLinks };
+  });
+}
+
+/** Returns the number of `dictionaries` that have each target term. */
+export function countTargetTerms(dictionaries: BridgeDictionary[]): Map<string, number> {
+  const dictionaryCounts = new Map<string, number>();
+  for (const { pairs } of dictionaries) {
+    for (const term of new Set(pairs.map((pair) => pair.target))) {
+      addToTotal(dictionaryCounts, term, 1);
+    }
+  }
+  return dictionaryCounts;
+}
