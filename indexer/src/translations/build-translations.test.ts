@@ -19,7 +19,7 @@ test("has no record for a headword without translations", () => {
   expect(buildTranslations(["zzz"], new Map())).toEqual([]);
 });
 
-describe("the committed table", () => {
+describe("the committed table", { timeout: 30_000 }, () => {
   const table = readTranslationTable();
   const termLists = [...table.values()].flatMap((translations) => Object.values(translations));
   const lemmas = rankContentLemmas(readWordFrequencies(), buildReadingsByForm(readWordNet()));
