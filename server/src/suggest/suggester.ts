@@ -1,22 +1,97 @@
 import { COMPLETION_LIMIT } from "@akin/contract";
 
-export interface SuggestTerm {
-  form: string;
-  zipfFrequency: number;
-  suggestMode: "completion" | "correction";
-}
+import { findCompletions } from "./completions";
+import { SEPARATORS } from "./edit-costs";
+import { findNearTerms, SCORE_MARGIN, type ScoredForm } from "./edit-search";
+import { buildSoundIndex, findSoundAlikes, type SoundIndex } from "./sound-index";
+import {
+  buildTermTrie,
+  findNodes,
+  getNodeTerms,
+  getSearchKey,
+  type SuggestTerm,
+  type TermTrie,
+} from "./term-trie";
+
+export type { SuggestTerm };
+
+// Costs and margins are in Zipf units, like the edit costs.
+/** The cost limit grows with the query, from about one error to about four. */
+const COST_LIMIT_PER_CHARACTER = 1.3;
+const MAX_COST_LIMIT = 8;
+/** The limit is lower for a query that starts a term, as it may need no correction. */
+const PREFIX_COST_LIMIT_PER_CHARACTER = 0.9;
+/** A correction that scores this far below the best completion is left out. */
+const COMPLETION_MARGIN = 1.5;
+/** A shorter query is the start of a word rather than a misspelling, if any word starts with it. */
+const MIN_CORRECTED_PREFIX_LENGTH = 3;
 
 export interface Suggester {
+  /** Returns up to `COMPLETION_LIMIT` terms for `normalizedQuery`, best first. */
   suggestTerms(normalizedQuery: string): string[];
 }
 
+function scoreByFrequency({ form, zipfFrequency }: SuggestTerm): ScoredForm {
+  return { form, score: zipfFrequency };
+}
+
+function sortByScore(forms: ScoredForm[]): ScoredForm[] {
+  return forms.toSorted((first, second) => second.score - first.score);
+}
+
+/** Returns the suggestions for `query`, or none unless it is a term or the start of one. */
+function completePrefix(trie: TermTrie, query: string): ScoredForm[] {
+  const key = getSearchKey(query);
+  const nodes = findNodes(trie, key);
+  const exactMatches = sortByScore(
+    nodes.flatMap((node) => getNodeTerms(trie, node)).map(scoreByFrequency)
+  );
+  const completions = nodes.flatMap((node) => findCompletions(trie, node)).map(scoreByFrequency);
+  if (exactMatches.length + completions.length === 0) {
+    return [];
+  }
+  const costLimit = Math.min(MAX_COST_LIMIT, PREFIX_COST_LIMIT_PER_CHARACTER * key.length);
+  const minCorrectionScore = Math.max(
+    ...exactMatches.map(({ score }) => score),
+    ...completions.map(({ score }) => score - COMPLETION_MARGIN)
+  );
+  const corrections =
+    key.length < MIN_CORRECTED_PREFIX_LENGTH
+      ? []
+      : findNearTerms(trie, key, costLimit, minCorrectionScore);
+  return [
+    ...exactMatches.filter(({ form }) => form === query),
+    ...exactMatches,
+    ...sortByScore([...completions, ...corrections]),
+  ];
+}
+
+/** Returns the suggestions for a `query` that `completePrefix` has none for. */
+function correctSpelling(trie: TermTrie, soundIndex: SoundIndex, query: string): ScoredForm[] {
+  const key = getSearchKey(query);
+  const costLimit = Math.min(MAX_COST_LIMIT, COST_LIMIT_PER_CHARACTER * key.length);
+  // "icecr" is the start of "ice cream".
+  const unseparated = findNodes(trie, key, SEPARATORS).flatMap((node) => [
+    ...getNodeTerms(trie, node),
+    ...findCompletions(trie, node),
+  ]);
+  const candidates = sortByScore([
+    ...unseparated.map(scoreByFrequency),
+    ...findNearTerms(trie, key, costLimit, -Infinity),
+    ...findSoundAlikes(soundIndex, key),
+  ]);
+  return candidates.filter(({ score }) => score >= candidates[0].score - SCORE_MARGIN);
+}
+
 export function createSuggester(terms: SuggestTerm[]): Suggester {
-  const completions = terms
-    .filter((term) => term.suggestMode === "completion")
-    .sort((first, second) => second.zipfFrequency - first.zipfFrequency)
-    .map((term) => term.form);
+  const trie = buildTermTrie(terms);
+  const soundIndex = buildSoundIndex(terms);
   return {
-    suggestTerms: (normalizedQuery) =>
-      completions.filter((form) => form.startsWith(normalizedQuery)).slice(0, COMPLETION_LIMIT),
+    suggestTerms(normalizedQuery) {
+      const completed = completePrefix(trie, normalizedQuery);
+      const suggestions =
+        completed.length > 0 ? completed : correctSpelling(trie, soundIndex, normalizedQuery);
+      return [...new Set(suggestions.map(({ form }) => form))].slice(0, COMPLETION_LIMIT);
+    },
   };
 }

@@ -1,0 +1,36 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { EDIT_COSTS } from "./edit-costs";
+import { EditMatrix } from "./edit-matrix";
+
+test.each([
+  ["bend", "bend", 0],
+  ["bind", "bend", EDIT_COSTS.vowelSubstitution],
+  ["bent", "bend", EDIT_COSTS.similarSoundSubstitution],
+  ["benf", "bend", EDIT_COSTS.adjacentKeySubstitution],
+  ["benp", "bend", EDIT_COSTS.otherSubstitution],
+  ["bned", "bend", EDIT_COSTS.transposition],
+  ["bennd", "bend", EDIT_COSTS.doubling],
+  ["bel", "bell", EDIT_COSTS.doubling],
+  ["bnd", "bend", EDIT_COSTS.omittedVowel],
+  ["bed", "bend", EDIT_COSTS.omittedConsonant],
+  ["beand", "bend", EDIT_COSTS.extraVowel],
+  ["bernd", "bend", EDIT_COSTS.extraConsonant],
+  ["be nd", "bend", EDIT_COSTS.separator],
+  ["end", "bend", EDIT_COSTS.omittedConsonant + EDIT_COSTS.firstLetter],
+])("typing %s for %s costs %d", (query, term, expected) => {
+  expect(new EditMatrix(query).computeTermCost(term)).toBeCloseTo(expected);
+});
+
+test("no prefix of a term has a lower bound above the term's cost", () => {
+  const word = fc.stringMatching(/^[abest ]{1,7}$/);
+  const property = fc.property(word, word, (query, term) => {
+    const matrix = new EditMatrix(query);
+    const lowerBounds = term
+      .split("")
+      .map((letter, index) => matrix.fillRow(index + 1, letter.charCodeAt(0)));
+    expect(Math.max(...lowerBounds)).toBeLessThanOrEqual(matrix.getCost(term.length, query.length));
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
+});

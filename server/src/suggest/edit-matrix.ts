@@ -1,0 +1,105 @@
+import { EDIT_COSTS, getInsertionCost, getOmissionCost, getSubstitutionCost } from "./edit-costs";
+
+/** What it costs to get one character of a term wrong. */
+interface CharacterCosts {
+  /** By query column. */
+  substitutions: Float64Array;
+  omission: number;
+  /** Applies where the character repeats the previous one. */
+  repeatedOmission: number;
+}
+
+/**
+ * The dynamic-programming matrix of a weighted Damerau-Levenshtein distance. Row `depth` holds the
+ * cost of turning the first `depth` characters of a term into each prefix of the query, so terms
+ * with a common prefix share their rows.
+ */
+export class EditMatrix {
+  /** 1-based, like the columns. */
+  private readonly queryCodes: Uint16Array;
+  private readonly insertionCosts: Float64Array;
+  private readonly rows: Float64Array[];
+  private readonly characterCosts: (CharacterCosts | undefined)[] = [];
+  /** By depth. */
+  private readonly termCodes = [0];
+
+  constructor(query: string) {
+    const padded = `\0${query}`;
+    this.queryCodes = new Uint16Array(padded.length).map((_, column) => padded.charCodeAt(column));
+    this.insertionCosts = new Float64Array(padded.length).map((_, column) =>
+      column === 0 ? 0 : getInsertionCost(padded[column], padded[column - 1])
+    );
+    const firstRow = new Float64Array(padded.length);
+    for (let column = 1; column < firstRow.length; column++) {
+      firstRow[column] =
+        firstRow[column - 1] +
+        this.insertionCosts[column] +
+        (column === 1 ? EDIT_COSTS.firstLetter : 0);
+    }
+    this.rows = [firstRow];
+  }
+
+  /**
+   * Sets the term's character at `depth`, counted from 1, after all smaller depths were set.
+   * Returns a lower bound on the cost of every term that starts with these characters.
+   */
+  fillRow(depth: number, code: number): number {
+    const { queryCodes, insertionCosts, rows, termCodes } = this;
+    const row = (rows[depth] ??= new Float64Array(queryCodes.length));
+    const previousRow = rows[depth - 1];
+    const previousCode = termCodes[depth - 1];
+    const firstLetterCost = depth === 1 ? EDIT_COSTS.firstLetter : 0;
+    const costs = (this.characterCosts[code] ??= this.computeCharacterCosts(code));
+    const omissionCost =
+      (code === previousCode ? costs.repeatedOmission : costs.omission) + firstLetterCost;
+    termCodes[depth] = code;
+    let cost = previousRow[0] + omissionCost;
+    let lowerBound = cost;
+    row[0] = cost;
+    for (let column = 1; column < row.length; column++) {
+      cost = Math.min(cost + insertionCosts[column], previousRow[column] + omissionCost);
+      if (queryCodes[column] === code) {
+        cost = Math.min(cost, previousRow[column - 1]);
+        if (column > 1) {
+          // A transposition that the next character completes bypasses this row.
+          lowerBound = Math.min(lowerBound, previousRow[column - 2] + EDIT_COSTS.transposition);
+        }
+      } else {
+        cost = Math.min(
+          cost,
+          previousRow[column - 1] + costs.substitutions[column] + firstLetterCost
+        );
+        if (column > 1 && queryCodes[column - 1] === code && queryCodes[column] === previousCode) {
+          cost = Math.min(cost, rows[depth - 2][column - 2] + EDIT_COSTS.transposition);
+        }
+      }
+      row[column] = cost;
+      lowerBound = Math.min(lowerBound, cost);
+    }
+    return lowerBound;
+  }
+
+  /** Returns the cost of turning the term's first `depth` characters into the query's first `length`. */
+  getCost(depth: number, length: number): number {
+    return this.rows[depth][length];
+  }
+
+  /** Returns the cost of turning the whole of `termKey` into the whole query. */
+  computeTermCost(termKey: string): number {
+    for (let depth = 1; depth <= termKey.length; depth++) {
+      this.fillRow(depth, termKey.charCodeAt(depth - 1));
+    }
+    return this.getCost(termKey.length, this.queryCodes.length - 1);
+  }
+
+  private computeCharacterCosts(code: number): CharacterCosts {
+    const character = String.fromCharCode(code);
+    return {
+      substitutions: Float64Array.from(this.queryCodes, (typedCode) =>
+        getSubstitutionCost(String.fromCharCode(typedCode), character)
+      ),
+      omission: getOmissionCost(character, ""),
+      repeatedOmission: getOmissionCost(character, character),
+    };
+  }
+}
