@@ -13,7 +13,6 @@ const COVERED_ITEM_COUNT = 2;
 
 interface ResultsScrollOptions {
   entryId: string;
-  items: readonly ResultItem[];
   listRef: RefObject<LegendListRef | null>;
   onHeaderCollapsedChange: (isCollapsed: boolean) => void;
 }
@@ -30,7 +29,6 @@ interface ResultsScroll {
 /** Restores and records the scroll offset of `entryId`, and tracks the section in view. */
 export function useResultsScroll({
   entryId,
-  items,
   listRef,
   onHeaderCollapsedChange,
 }: ResultsScrollOptions): ResultsScroll {
@@ -41,11 +39,16 @@ export function useResultsScroll({
   // A tapped tab stays active until the user scrolls: the last section may not reach the top.
   const isSelectionLockedRef = useRef(false);
 
+  // Read from the list, so that the callbacks keep their identity when the items change.
+  function getItems(): readonly ResultItem[] {
+    return listRef.current?.getState().data ?? [];
+  }
+
   function scrollToSection(sectionIndex: number): void {
     isSelectionLockedRef.current = true;
     setActiveSectionIndex(sectionIndex);
     void listRef.current?.scrollToIndex({
-      index: items.findIndex(
+      index: getItems().findIndex(
         (item) => item.type === "header" && item.sectionIndex === sectionIndex
       ),
       viewOffset: listRef.current.getState().sizeAtIndex(0) || MIN_TOUCH_TARGET,
@@ -67,7 +70,7 @@ export function useResultsScroll({
       },
       onFirstVisibleItemChanged: ({ index, item }) => {
         if (!isSelectionLockedRef.current) {
-          setActiveSectionIndex((items[index + COVERED_ITEM_COUNT] ?? item).sectionIndex);
+          setActiveSectionIndex((getItems()[index + COVERED_ITEM_COUNT] ?? item).sectionIndex);
         }
       },
     },

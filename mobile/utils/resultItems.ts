@@ -1,4 +1,4 @@
-import type { RankedSuggestion, SuggestionSection } from "./suggestionSections";
+import type { ListOptions, RankedSuggestion, SuggestionSection } from "./suggestionSections";
 
 interface BaseItem {
   key: string;
@@ -13,6 +13,7 @@ interface SectionItem extends BaseItem {
 interface SuggestionItem extends BaseItem {
   type: "suggestion";
   suggestion: RankedSuggestion;
+  isTinted: boolean;
   isLastInSection: boolean;
 }
 
@@ -34,26 +35,40 @@ function getFooterType(section: SuggestionSection): SectionItem["type"] | null {
   return section.rows.length === 0 ? "empty" : null;
 }
 
-function buildSectionItems(section: SuggestionSection, sectionIndex: number): ResultItem[] {
+function buildSectionItems(
+  section: SuggestionSection,
+  sectionIndex: number,
+  options: ListOptions
+): ResultItem[] {
   const footerType = getFooterType(section);
   const items: ResultItem[] = [
-    { type: "header", key: `header:${section.id}`, sectionIndex, section },
+    { type: "header", key: `header:${sectionIndex}`, sectionIndex, section },
     ...section.rows.map((suggestion, rowIndex): SuggestionItem => ({
       type: "suggestion",
-      key: `suggestion:${section.id}:${suggestion.term}`,
+      // With positional keys, a new order or filter changes the content of cells but moves none.
+      key: `suggestion:${sectionIndex}:${rowIndex}`,
       sectionIndex,
       suggestion,
+      isTinted: suggestion.isTopRanked && options.sort === "alpha",
       isLastInSection: footerType === null && rowIndex === section.rows.length - 1,
     })),
   ];
   if (footerType !== null) {
-    items.push({ type: footerType, key: `${footerType}:${section.id}`, sectionIndex, section });
+    items.push({ type: footerType, key: `${footerType}:${sectionIndex}`, sectionIndex, section });
   }
   return items;
 }
 
 /** Flattens `sections` for the virtualized list. The sense tabs lead when there are several. */
-export function buildResultItems(sections: readonly SuggestionSection[]): ResultItem[] {
-  const items = sections.flatMap(buildSectionItems);
+export function buildResultItems(
+  sections: readonly SuggestionSection[],
+  options: ListOptions
+): ResultItem[] {
+  const items = sections.flatMap((section, index) => buildSectionItems(section, index, options));
   return sections.length > 1 ? [SENSE_TABS_ITEM, ...items] : items;
+}
+
+/** True if both items are suggestion rows with equal content, so the row needs no new render. */
+export function isSameSuggestionItem(first: ResultItem, second: ResultItem): boolean {
+  return first.type === "suggestion" && JSON.stringify(first) === JSON.stringify(second);
 }

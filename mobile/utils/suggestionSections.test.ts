@@ -66,6 +66,25 @@ describe("top 5", () => {
   });
 });
 
+describe("relative score", () => {
+  test("is measured against the best suggestion of the unfiltered sense", () => {
+    const sense = buildSense({
+      terms: [
+        { term: "evade", score: 0.4 },
+        { term: "skive", score: 0.1, register: "slang" },
+      ],
+    });
+    expect(buildFirstSection([sense], { registerFilter: "slang" }).rows[0].relativeScore).toBe(
+      0.25
+    );
+  });
+
+  test("is 0 if every score is 0", () => {
+    const sense = buildSense({ terms: [{ term: "evade", score: 0 }] });
+    expect(buildFirstSection([sense]).rows[0].relativeScore).toBe(0);
+  });
+});
+
 describe("paging", () => {
   test.each([
     { total: 20, extraPageCount: 0, rowCount: 20, nextPageCount: 0 },

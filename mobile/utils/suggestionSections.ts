@@ -22,12 +22,15 @@ export interface MergedSuggestion extends Suggestion {
 
 export interface RankedSuggestion extends Suggestion {
   isTopRanked: boolean;
+  /** `score` as a fraction of the section's best score, whatever the register filter. */
+  relativeScore: number;
 }
 
 export interface SuggestionSection {
   id: string;
   /** Null for the merged list. */
   sense: Sense | null;
+  registerFilter: RegisterFilter;
   rows: RankedSuggestion[];
   totalCount: number;
   /** The number of rows that "Show more" adds. 0 hides the button. */
@@ -75,9 +78,14 @@ function isFullyLoaded(sense: Sense): boolean {
   return sense.suggestions.length >= sense.total;
 }
 
+function getBestScore(senses: readonly Sense[]): number {
+  return Math.max(0, ...senses.flatMap((sense) => sense.suggestions.map(({ score }) => score)));
+}
+
 /** The page is cut before the A–Z sort, so the top-ranked rows are always among the visible ones. */
 function getVisibleRows(
   suggestions: readonly Suggestion[],
+  bestScore: number,
   sectionId: string,
   options: ListOptions
 ): RankedSuggestion[] {
@@ -85,18 +93,23 @@ function getVisibleRows(
   const rows = [...suggestions]
     .sort(compareByRelevance)
     .slice(0, INITIAL_VISIBLE_COUNT + extraPageCount * PAGE_SIZE)
-    .map((suggestion, index) => ({ ...suggestion, isTopRanked: index < TOP_RANK_COUNT }));
+    .map((suggestion, index) => ({
+      ...suggestion,
+      isTopRanked: index < TOP_RANK_COUNT,
+      relativeScore: bestScore > 0 ? suggestion.score / bestScore : 0,
+    }));
   return options.sort === "alpha" ? rows.sort(compareAlphabetically) : rows;
 }
 
 function buildSenseSection(sense: Sense, options: ListOptions): SuggestionSection {
   const suggestions = filterByRegister(sense.suggestions, options.registerFilter);
-  const rows = getVisibleRows(suggestions, sense.id, options);
+  const rows = getVisibleRows(suggestions, getBestScore([sense]), sense.id, options);
   const hasHiddenRows = rows.length < suggestions.length;
   const totalCount = options.registerFilter === "all" ? sense.total : suggestions.length;
   return {
     id: sense.id,
     sense,
+    registerFilter: options.registerFilter,
     rows,
     totalCount,
     nextPageCount: hasHiddenRows ? Math.min(PAGE_SIZE, totalCount - rows.length) : 0,
@@ -108,11 +121,12 @@ function buildMergedSection(senses: readonly Sense[], options: ListOptions): Sug
   const suggestions = mergeSuggestions(
     senses.flatMap((sense) => filterByRegister(sense.suggestions, options.registerFilter))
   );
-  const rows = getVisibleRows(suggestions, MERGED_SECTION_ID, options);
+  const rows = getVisibleRows(suggestions, getBestScore(senses), MERGED_SECTION_ID, options);
   const hiddenCount = suggestions.length - rows.length;
   return {
     id: MERGED_SECTION_ID,
     sense: null,
+    registerFilter: options.registerFilter,
     rows,
     totalCount: suggestions.length,
     nextPageCount: Math.min(PAGE_SIZE, hiddenCount),

@@ -87,7 +87,13 @@ export const RESULTS_SCENES: Scene[] = [
     needsIndex: true,
     expectedText: "results for “avoid”",
   },
-  { name: "results-loading", path: AVOID_PATH, behavior: { mode: "delay" }, expectedText: "avoid" },
+  {
+    name: "results-loading",
+    path: AVOID_PATH,
+    behavior: { mode: "delay" },
+    prepare: ({ page }) => page.getByRole("progressbar").waitFor(),
+    expectedText: "avoid",
+  },
   { name: "results-none", path: getResultsPath("avoyd"), isMain: true, expectedText: "aloud" },
   {
     name: "results-none-longest-query",

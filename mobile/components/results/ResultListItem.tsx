@@ -3,7 +3,6 @@ import { type ComponentProps, createContext, type ReactElement } from "react";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
 import type { ResultItem } from "../../utils/resultItems";
-import type { ListOptions } from "../../utils/suggestionSections";
 import { CardSegment } from "../card/CardSegment";
 import { EmptyFooter, RemainderFooter, ShowMoreFooter } from "./SectionFooters";
 import { SectionHeader } from "./SectionHeader";
@@ -11,19 +10,23 @@ import { SenseTabBar } from "./SenseTabBar";
 import { SuggestionRow } from "./SuggestionRow";
 
 interface ResultListState {
-  options: ListOptions;
   senseCount: number;
-  hasRemainderFailed: boolean;
-  onRetry: () => void;
   onSelectTerm: (term: string) => void;
   onOpenActions: (suggestion: Suggestion) => void;
   onShowMore: (sectionId: string) => void;
 }
 
 // The list renders an item again only when its data changes, so other state arrives by context.
-// The tabs have their own, so that a change of the active tab during a scroll renders no row.
+// State that changes often has its own context, so that it renders no row.
 export const ResultListContext = createContext<ResultListState | null>(null);
 export const SenseTabsContext = createContext<ComponentProps<typeof SenseTabBar> | null>(null);
+export const RemainderContext = createContext<ComponentProps<typeof RemainderFooter> | null>(null);
+
+function RemainderItem(): ReactElement {
+  return (
+    <RemainderFooter {...useRequiredContext(RemainderContext, "RemainderItem", "ResultsList")} />
+  );
+}
 
 function SenseTabsItem(): ReactElement {
   return <SenseTabBar {...useRequiredContext(SenseTabsContext, "SenseTabsItem", "ResultsList")} />;
@@ -48,7 +51,7 @@ export function ResultListItem({ item }: { item: ResultItem }): ReactElement {
         <CardSegment isLast={item.isLastInSection}>
           <SuggestionRow
             suggestion={item.suggestion}
-            isTinted={item.suggestion.isTopRanked && list.options.sort === "alpha"}
+            isTinted={item.isTinted}
             onPress={list.onSelectTerm}
             onLongPress={list.onOpenActions}
           />
@@ -63,13 +66,13 @@ export function ResultListItem({ item }: { item: ResultItem }): ReactElement {
     case "empty":
       return (
         <CardSegment isLast>
-          <EmptyFooter section={item.section} registerFilter={list.options.registerFilter} />
+          <EmptyFooter section={item.section} />
         </CardSegment>
       );
     case "remainder":
       return (
         <CardSegment isLast>
-          <RemainderFooter hasFailed={list.hasRemainderFailed} onRetry={list.onRetry} />
+          <RemainderItem />
         </CardSegment>
       );
   }

@@ -11,19 +11,29 @@ import { useLongPressHint } from "../../hooks/useLongPressHint";
 import { useResultsScroll } from "../../hooks/useResultsScroll";
 import type { LookupResult } from "../../storage/records";
 import type { NavigationEntry } from "../../utils/navigationHistory";
-import { buildResultItems, type ResultItem } from "../../utils/resultItems";
+import { buildResultItems, isSameSuggestionItem, type ResultItem } from "../../utils/resultItems";
 import { buildSections } from "../../utils/suggestionSections";
 import { LongPressHint } from "./LongPressHint";
-import { ResultListItem, ResultListContext, SenseTabsContext } from "./ResultListItem";
+import {
+  RemainderContext,
+  ResultListItem,
+  ResultListContext,
+  SenseTabsContext,
+} from "./ResultListItem";
 import { ResultsHeader } from "./ResultsHeader";
 
 const ESTIMATED_HEADER_HEIGHT = 146;
+// A change of sort or filter renders every mounted row, so few are mounted offscreen while the
+// controls are visible. Further down, a fast scroll needs more of them.
+const EXPANDED_DRAW_DISTANCE = 2 * ROW_HEIGHT;
+const COLLAPSED_DRAW_DISTANCE = 7 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
 
 interface ResultsListProps {
   entry: NavigationEntry;
   result: LookupResult;
   hasRemainderFailed: boolean;
+  isHeaderCollapsed: boolean;
   onRetry: () => void;
   onSelectTerm: (term: string) => void;
   onHeaderCollapsedChange: (isCollapsed: boolean) => void;
@@ -37,6 +47,7 @@ export function ResultsList({
   entry,
   result,
   hasRemainderFailed,
+  isHeaderCollapsed,
   onRetry,
   onSelectTerm,
   onHeaderCollapsedChange,
@@ -48,11 +59,10 @@ export function ResultsList({
 
   const { senses } = result;
   const sections = buildSections(senses, options);
-  const items = buildResultItems(sections);
+  const items = buildResultItems(sections, options);
   const isEmpty = sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
   const { activeSectionIndex, scrollToSection, scrollProps } = useResultsScroll({
     entryId: entry.id,
-    items,
     listRef,
     onHeaderCollapsedChange,
   });
@@ -67,10 +77,7 @@ export function ResultsList({
   }
 
   const listContext = {
-    options,
     senseCount: senses.length,
-    hasRemainderFailed,
-    onRetry,
     onSelectTerm,
     onOpenActions: openActions,
     onShowMore: showNextPage,
@@ -81,32 +88,36 @@ export function ResultsList({
       <SenseTabsContext
         value={{ senses, activeIndex: activeSectionIndex, onSelect: scrollToSection }}
       >
-        <View testID="results-list" style={styles.list}>
-          <LegendList
-            ref={listRef}
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={(item) => item.key}
-            getItemType={(item) => item.type}
-            recycleItems
-            showImmediately
-            estimatedItemSize={ROW_HEIGHT}
-            estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
-            stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
-            ListHeaderComponent={
-              <ResultsHeader
-                term={entry.text}
-                result={result}
-                options={options}
-                isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
-                onChangeOptions={changeOptions}
-              />
-            }
-            style={styles.list}
-            contentContainerStyle={styles.content}
-            {...scrollProps}
-          />
-        </View>
+        <RemainderContext value={{ hasFailed: hasRemainderFailed, onRetry }}>
+          <View testID="results-list" style={styles.list}>
+            <LegendList
+              ref={listRef}
+              data={items}
+              renderItem={renderItem}
+              keyExtractor={(item) => item.key}
+              getItemType={(item) => item.type}
+              recycleItems
+              showImmediately
+              itemsAreEqual={isSameSuggestionItem}
+              drawDistance={isHeaderCollapsed ? COLLAPSED_DRAW_DISTANCE : EXPANDED_DRAW_DISTANCE}
+              estimatedItemSize={ROW_HEIGHT}
+              estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
+              stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
+              ListHeaderComponent={
+                <ResultsHeader
+                  term={entry.text}
+                  result={result}
+                  options={options}
+                  isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
+                  onChangeOptions={changeOptions}
+                />
+              }
+              style={styles.list}
+              contentContainerStyle={styles.content}
+              {...scrollProps}
+            />
+          </View>
+        </RemainderContext>
       </SenseTabsContext>
       {isHintVisible && !isEmpty && <LongPressHint onDismiss={dismissHint} />}
     </ResultListContext>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildSense } from "../../services/fakes/builders";
-import { flushUpdates, renderApp } from "../../testing/renderApp";
+import { advanceTime, flushUpdates, renderApp } from "../../testing/renderApp";
 import { getSections, getTerms } from "../../testing/resultRows";
 import { createSampleServices } from "../../testing/sampleData";
 import { storeSettings } from "../../testing/storedData";
@@ -12,10 +12,12 @@ const SHOW_URL = "/results?q=show";
 const DODGE_URL = "/results?q=dodge";
 
 describe("request states", () => {
-  test("shows a skeleton until the response arrives", async () => {
+  test("shows a skeleton from 200 ms until the response arrives", async () => {
     const services = createSampleServices();
     const resumeResponses = services.api.pauseResponses();
     await renderApp({ url: SHOW_URL, services });
+    expect(screen.queryByRole("progressbar")).toBeNull();
+    await advanceTime(200);
     expect(screen.getByRole("progressbar", { name: "Loading suggestions" })).toBeOnTheScreen();
 
     resumeResponses();

@@ -47,6 +47,7 @@ export function ResultsScreen({ query, entryId }: ResultsScreenProps): ReactElem
           entry={entry}
           result={result}
           hasRemainderFailed={lookup.remainderStatus === "failed"}
+          isHeaderCollapsed={isHeaderCollapsed}
           onRetry={lookup.retry}
           onSelectTerm={navigationHistory.pushLookup}
           onHeaderCollapsedChange={setIsHeaderCollapsed}

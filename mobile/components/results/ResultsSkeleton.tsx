@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CARD_GAP, CARD_PADDING, SCREEN_MARGIN } from "../../constants/layout";
@@ -6,10 +6,22 @@ import { Card } from "../card/Card";
 import { Row } from "../card/Row";
 import { Skeleton, SkeletonBar } from "../message/Skeleton";
 
+// A response that arrives sooner replaces an empty screen, so the skeleton does not flash.
+const APPEARANCE_DELAY_MS = 200;
 const CHIP_WIDTHS = ["12%", "21%", "20%", "22%", "16%"] as const;
 const TERM_WIDTHS = [96, 64, 120, 84, 148, 72, 108, 90, 132, 76];
 
 export function ResultsSkeleton(): ReactElement {
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) {
+    return <View style={styles.container} />;
+  }
   return (
     <View style={styles.container}>
       <Skeleton label="Loading suggestions">

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { useColors } from "../../contexts/ThemeContext";
-import type { RegisterFilter } from "../../storage/records";
 import type { SuggestionSection } from "../../utils/suggestionSections";
 import { PressableRow, Row } from "../card/Row";
 import { Icon } from "../icon/Icon";
@@ -25,12 +24,8 @@ export function ShowMoreFooter({ section, onPress }: ShowMoreFooterProps): React
   );
 }
 
-interface EmptyFooterProps {
-  section: SuggestionSection;
-  registerFilter: RegisterFilter;
-}
-
-export function EmptyFooter({ section, registerFilter }: EmptyFooterProps): ReactElement {
+export function EmptyFooter({ section }: { section: SuggestionSection }): ReactElement {
+  const { registerFilter } = section;
   const subject = registerFilter === "all" ? "suggestions" : `${registerFilter} suggestions`;
   const scope = section.sense === null ? "any meaning" : "this meaning";
   return (

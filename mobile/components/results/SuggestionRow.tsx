@@ -41,7 +41,7 @@ export function SuggestionRow({
   onLongPress,
 }: SuggestionRowProps): ReactElement {
   const styles = useStyles();
-  const { term, score, register, relation, isTopRanked } = suggestion;
+  const { term, relativeScore, register, relation, isTopRanked } = suggestion;
 
   const longPress = Gesture.LongPress()
     .withTestId(`long-press:${term}`)
@@ -80,7 +80,7 @@ export function SuggestionRow({
           )}
         </View>
         <View style={styles.track}>
-          <View style={[styles.bar, { width: Math.max(BAR_HEIGHT, score * BAR_WIDTH) }]} />
+          <View style={[styles.bar, { width: Math.max(BAR_HEIGHT, relativeScore * BAR_WIDTH) }]} />
         </View>
       </PressableRow>
     </GestureDetector>

@@ -32,6 +32,16 @@ test("New search opens Search from any tab and focuses the field", async () => {
   expect(focusField).toHaveBeenCalledTimes(1);
 });
 
+test("the field is empty on return from a lookup", async () => {
+  await renderApp();
+  await searchFor("dodge");
+  await advanceTime(500);
+
+  await press("Back");
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue("");
+});
+
 describe("input rules", () => {
   test.each([
     { input: "   ", message: "Type a word or expression to search for." },

@@ -1,7 +1,7 @@
 import { cleanQueryText, getQueryError, MAX_QUERY_LENGTH } from "@akin/contract";
 import type { QueryErrorCode } from "@akin/contract";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { CARD_GAP, SCREEN_MARGIN } from "../../constants/layout";
@@ -16,6 +16,9 @@ import { CompletionList } from "./CompletionList";
 import { SearchField } from "./SearchField";
 import { SearchShortcuts } from "./SearchShortcuts";
 
+// The field clears once Results covers it, so that nothing changes during the transition.
+const CLEAR_DELAY_MS = 500;
+
 const QUERY_ERROR_MESSAGES: Record<QueryErrorCode, string> = {
   empty: "Type a word or expression to search for.",
   too_long: `Use at most ${MAX_QUERY_LENGTH} characters.`,
@@ -25,22 +28,33 @@ const QUERY_ERROR_MESSAGES: Record<QueryErrorCode, string> = {
 export function SearchScreen(): ReactElement {
   const { focusRequestId } = useLocalSearchParams<{ focusRequestId?: string }>();
   const [input, setInput] = useState("");
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [status, setStatus] = useState<"editing" | "rejected" | "opened">("editing");
   const completions = useAutocomplete(input);
   const startLookup = useStartLookup();
 
   const errorCode = getQueryError(input);
   // An empty field is an error only after a submit; other errors show while the user types.
-  const visibleErrorCode = errorCode === "empty" && !isSubmitted ? null : errorCode;
+  const visibleErrorCode = errorCode === "empty" && status !== "rejected" ? null : errorCode;
+
+  useEffect(() => {
+    if (status !== "opened") {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      setInput("");
+      setStatus("editing");
+    }, CLEAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
 
   function changeInput(text: string): void {
     setInput(text);
-    setIsSubmitted(false);
+    setStatus("editing");
   }
 
   function openResults(text: string): void {
     Keyboard.dismiss();
-    changeInput("");
+    setStatus("opened");
     startLookup(text);
   }
 
@@ -48,7 +62,7 @@ export function SearchScreen(): ReactElement {
     if (errorCode === null) {
       openResults(cleanQueryText(input));
     } else {
-      setIsSubmitted(true);
+      setStatus("rejected");
     }
   }
 

@@ -2,13 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { TextVariant } from "../../constants/typography";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { AppText } from "./AppText";
 
-const MAX_LARGE_LENGTH = 12;
+const MAX_LARGE_LENGTH = 13;
+const MAX_NARROW_LARGE_LENGTH = 9;
 const MAX_MEDIUM_LENGTH = 30;
 
-function getVariant(term: string): TextVariant {
-  if (term.length <= MAX_LARGE_LENGTH) {
+function getVariant(term: string, isNarrow: boolean): TextVariant {
+  if (term.length <= (isNarrow ? MAX_NARROW_LARGE_LENGTH : MAX_LARGE_LENGTH)) {
     return "query";
   }
   return term.length <= MAX_MEDIUM_LENGTH ? "title" : "headline";
@@ -16,8 +18,9 @@ function getVariant(term: string): TextVariant {
 
 /** A term as the title of a screen. Longer terms get smaller type, and none is truncated. */
 export function TermTitle({ term }: { term: string }): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <AppText role="heading" variant={getVariant(term)} style={styles.title}>
+    <AppText role="heading" variant={getVariant(term, isNarrow)} style={styles.title}>
       {term}
     </AppText>
   );
