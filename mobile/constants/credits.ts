@@ -54,8 +54,9 @@ export const CREDIT_SECTIONS: readonly { title: string; credits: readonly Credit
       },
       {
         name: "Translated games and manuals",
-        description: "Word pairs from the work of their volunteer translators.",
-        license: "GPL or CC BY-SA, by project",
+        description:
+          "Word pairs from the authors and volunteer translators of The Battle for Wesnoth, Cataclysm: Dark Days Ahead, The Debian Administrator's Handbook, Flare, Freeciv, FreedroidRPG, gbrainy, Naev, SuperTux, Unknown Horizons, Warzone 2100 and Widelands.",
+        license: "GPL or CC BY-SA 3.0, by project",
       },
     ],
   },

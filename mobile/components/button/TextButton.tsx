@@ -11,7 +11,6 @@ interface TextButtonProps {
   onPress: () => void;
   accessibilityLabel?: string;
   color?: ColorToken;
-  disabled?: boolean;
 }
 
 export function TextButton({
@@ -19,15 +18,9 @@ export function TextButton({
   onPress,
   accessibilityLabel = label,
   color = "primary",
-  disabled,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
       <AppText variant="body" font="semibold" color={color}>
         {label}
       </AppText>

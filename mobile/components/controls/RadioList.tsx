@@ -8,7 +8,7 @@ interface RadioListProps<Value extends string> {
   label: string;
   /** The label of each option, in display order. */
   optionLabels: Record<Value, string>;
-  value: Value | null;
+  value: Value;
   onChange: (value: Value) => void;
 }
 

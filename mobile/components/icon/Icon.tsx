@@ -14,7 +14,6 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Compass from "lucide-react-native/icons/compass";
 import Copy from "lucide-react-native/icons/copy";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
-import ExternalLink from "lucide-react-native/icons/external-link";
 import Flag from "lucide-react-native/icons/flag";
 import FunnelX from "lucide-react-native/icons/funnel-x";
 import Languages from "lucide-react-native/icons/languages";
@@ -51,7 +50,6 @@ const ICONS = {
   compass: Compass,
   copy: Copy,
   cornerDownRight: CornerDownRight,
-  externalLink: ExternalLink,
   flag: Flag,
   funnelX: FunnelX,
   history: RotateCcwClock,

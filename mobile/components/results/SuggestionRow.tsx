@@ -50,7 +50,7 @@ export function SuggestionRow({
     .onStart(() => onLongPress(suggestion));
 
   return (
-    <GestureDetector gesture={longPress}>
+    <GestureDetector gesture={longPress} touchAction="pan-y">
       <PressableRow
         testID="suggestion-row"
         aria-label={getAccessibilityLabel(suggestion)}

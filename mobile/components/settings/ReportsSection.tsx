@@ -2,9 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ColorToken } from "../../constants/colors";
+import { WRITE_FAILURE_MESSAGE } from "../../constants/labels";
 import { useReports } from "../../contexts/ReportsContext";
+import { useServices } from "../../contexts/ServicesContext";
 import { useShowToast } from "../../contexts/ToastContext";
 import type { Report } from "../../storage/records";
+import { IconButton } from "../button/IconButton";
 import { TextButton } from "../button/TextButton";
 import { Card } from "../card/Card";
 import { Row } from "../card/Row";
@@ -24,10 +27,22 @@ const STATUS_LABELS: Record<Report["status"], { text: string; color: ColorToken 
 
 function ReportRow({ report }: { report: Report }): ReactElement {
   const { id, query, suggestion, status, failureReason } = report;
-  const { retryReport } = useReports();
+  const { retryReport, removeReport } = useReports();
+  const { dialogs } = useServices();
   const showToast = useShowToast();
   const { text, color } = STATUS_LABELS[status];
   const isOverLimit = status === "failed" && failureReason === "daily_limit";
+
+  async function confirmAndRemove(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: "Delete this report?",
+      message: "It hasn't been sent, so nobody will review it.",
+      confirmLabel: "Delete",
+    });
+    if (isConfirmed && !(await removeReport(id))) {
+      showToast({ message: WRITE_FAILURE_MESSAGE, tone: "error" });
+    }
+  }
 
   return (
     <Row testID="report-row">
@@ -40,11 +55,21 @@ function ReportRow({ report }: { report: Report }): ReactElement {
       {status === "queued" && <Icon name="clock" size={18} color="warning" />}
       {status === "sent" && <Icon name="check" size={18} color="primary" />}
       {status === "failed" && (
-        <TextButton
-          label="Retry"
-          accessibilityLabel={`Retry the report on ${suggestion}`}
-          onPress={async () => showToast(REPORT_TOASTS[await retryReport(id)])}
-        />
+        <View style={styles.actions}>
+          <TextButton
+            label="Retry"
+            accessibilityLabel={`Retry the report on ${suggestion}`}
+            onPress={async () => showToast(REPORT_TOASTS[await retryReport(id)])}
+          />
+          <IconButton
+            icon="trash"
+            iconSize={18}
+            label={`Delete the report on ${suggestion}`}
+            background="none"
+            color="onSurfaceVariant"
+            onPress={confirmAndRemove}
+          />
+        </View>
       )}
     </Row>
   );
@@ -70,5 +95,7 @@ export function ReportsSection(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the icons of the other rows.
+  actions: { marginRight: -13, flexDirection: "row", alignItems: "center" },
   texts: { flex: 1, paddingVertical: 2 },
 });

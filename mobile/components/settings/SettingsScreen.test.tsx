@@ -107,6 +107,14 @@ describe("reports", () => {
     expect(screen.getByText("Sent")).toBeOnTheScreen();
   });
 
+  test("a failed report can be deleted", async () => {
+    await renderSettings((services) => storeFailedReport(services, "rejected"));
+
+    await press("Delete the report on escape");
+
+    expect(screen.queryByTestId("report-row")).toBeNull();
+  });
+
   test("names the daily limit as the cause", async () => {
     await renderSettings((services) => storeFailedReport(services, "daily_limit"));
 
