@@ -35,11 +35,13 @@ export function getCatalogueLanguage(filePath: string): string | null {
   return match === null ? null : getLocaleLanguage(match[1] ?? match[2]);
 }
 
-/** Returns the paths of the gettext catalogues under `packageRoot`, by language. */
-export function findCatalogues(packageRoot: string): Map<string, string[]> {
+/** Returns the paths of the gettext catalogues under `packageDirectory`, by language. */
+export function findCatalogues(packageDirectory: string): Map<string, string[]> {
   const filePaths = [
-    ...CATALOGUE_DIRECTORIES.flatMap((directory) => listFiles(path.join(packageRoot, directory))),
-    ...listFiles(path.join(packageRoot, SYSTEM_LOCALE_DIRECTORY)).filter((filePath) =>
+    ...CATALOGUE_DIRECTORIES.flatMap((directory) =>
+      listFiles(path.join(packageDirectory, directory))
+    ),
+    ...listFiles(path.join(packageDirectory, SYSTEM_LOCALE_DIRECTORY)).filter((filePath) =>
       SYSTEM_DOMAINS.test(path.basename(filePath))
     ),
   ];

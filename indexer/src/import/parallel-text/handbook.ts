@@ -33,8 +33,8 @@ export function pairParagraphs(englishHtml: string, foreignHtml: string): Segmen
 }
 
 /** Returns the paragraphs of The Debian Administrator's Handbook, if it exists in `language`. */
-export function readHandbook(packageRoot: string, language: string): SegmentPair[] {
-  const directory = path.join(packageRoot, HANDBOOK_DIRECTORY);
+export function readHandbook(packageDirectory: string, language: string): SegmentPair[] {
+  const directory = path.join(packageDirectory, HANDBOOK_DIRECTORY);
   const foreignLocale = readdirSync(directory).find((name) => getLocaleLanguage(name) === language);
   if (foreignLocale === undefined) {
     return [];

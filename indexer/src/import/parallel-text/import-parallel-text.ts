@@ -10,10 +10,12 @@ import { createEnglishTokenizer } from "./english-lemmas";
 import { readHandbook } from "./handbook";
 import { countLinks } from "./link-counts";
 import { pruneLinks } from "./link-pruning";
+import { assertPackagesAreUnpacked } from "./packages";
 import { createTokenizer } from "./tokenizer";
 
 /** Word-aligns the translated text under `packageDirectory` and writes one table a language. */
 export function importParallelText(packageDirectory: string): void {
+  assertPackagesAreUnpacked(packageDirectory);
   const readingsByForm = buildReadingsByForm(readWordNet());
   const tokenizeEnglish = createEnglishTokenizer(readingsByForm);
   const cataloguePaths = findCatalogues(packageDirectory);

@@ -6,9 +6,10 @@ import {
 } from "./encoded-corpus";
 import type { TokenizedPair } from "./segment-pair";
 
-const ITERATION_COUNT = 5;
 /** How sharply the prior prefers tokens at the same relative position in their sentences. */
 const DIAGONAL_TENSION = 4;
+/** The first iterations ignore position, or the prior would lock in "red" = "maison". */
+const ITERATION_TENSIONS = [0, 0, DIAGONAL_TENSION, DIAGONAL_TENSION, DIAGONAL_TENSION];
 /** The prior probability that a token has no counterpart. */
 const NULL_PRIOR = 0.1;
 /** Added to each word's expected count, so that a rare word does not absorb its whole sentence. */
@@ -30,13 +31,13 @@ interface Model {
 const diagonalPriorCache = new Map<string, Float64Array>();
 
 /** Returns a matrix of weights that fall with the distance from the diagonal and average 1. */
-function getDiagonalPrior(rowCount: number, columnCount: number): Float64Array {
-  const key = `${rowCount}x${columnCount}`;
+function getDiagonalPrior(rowCount: number, columnCount: number, tension: number): Float64Array {
+  const key = `${rowCount}x${columnCount}@${tension}`;
   if (!diagonalPriorCache.has(key)) {
     const weights = new Float64Array(rowCount * columnCount).map((_, cell) => {
       const rowPosition = (Math.floor(cell / columnCount) + 0.5) / rowCount;
       const columnPosition = ((cell % columnCount) + 0.5) / columnCount;
-      return Math.exp(-DIAGONAL_TENSION * Math.abs(rowPosition - columnPosition));
+      return Math.exp(-tension * Math.abs(rowPosition - columnPosition));
     });
     const meanWeight = weights.reduce((sum, weight) => sum + weight) / weights.length;
     diagonalPriorCache.set(
@@ -48,11 +49,16 @@ function getDiagonalPrior(rowCount: number, columnCount: number): Float64Array {
 }
 
 /** Returns, for each cell of `pair`, the product of its link posteriors in the two directions. */
-function computePosteriors(corpus: EncodedCorpus, model: Model, pair: EncodedPair): Float64Array {
+function computePosteriors(
+  corpus: EncodedCorpus,
+  model: Model,
+  pair: EncodedPair,
+  tension: number
+): Float64Array {
   const { englishIds, foreignIds, wordPairIds } = pair;
   const rowCount = englishIds.length;
   const columnCount = foreignIds.length;
-  const prior = getDiagonalPrior(rowCount, columnCount);
+  const prior = getDiagonalPrior(rowCount, columnCount, tension);
   const rowTotals = englishIds.map(
     (id) => NULL_PRIOR * columnCount * corpus.english.unigramProbabilities[id]
   );
@@ -90,10 +96,10 @@ function trainModel(corpus: EncodedCorpus): Model {
   const wordPairCount = corpus.english.wordIds.length;
   const uniform = new Float64Array(wordPairCount).fill(1);
   let model: Model = { foreignGivenEnglish: uniform, englishGivenForeign: uniform };
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (const tension of ITERATION_TENSIONS) {
     const counts = new Float64Array(wordPairCount);
     for (const pair of corpus.pairs) {
-      const posteriors = computePosteriors(corpus, model, pair);
+      const posteriors = computePosteriors(corpus, model, pair, tension);
       for (let cell = 0; cell < posteriors.length; cell++) {
         counts[pair.wordPairIds[cell]] += posteriors[cell];
       }
@@ -116,7 +122,7 @@ export function alignWords(tokenizedPairs: TokenizedPair[]): Link[][] {
   return corpus.pairs.map((pair) => {
     const columnCount = pair.foreignIds.length;
     const links: Link[] = [];
-    computePosteriors(corpus, model, pair).forEach((posterior, cell) => {
+    computePosteriors(corpus, model, pair, DIAGONAL_TENSION).forEach((posterior, cell) => {
       if (posterior >= MIN_LINK_POSTERIOR) {
         links.push({
           englishIndex: Math.floor(cell / columnCount),
