@@ -89,6 +89,8 @@ describe("phrases", () => {
   test.each([
     ["run in", "it runs in the family"],
     ["carry up", "he carried the box up the stairs"],
+    ["be still", "there are still a few left"],
+    ["ice water", "she iced water glasses"],
     ["red tape", "it was red, tape and all"],
   ])("does not find %s in: %s", (headword, sentence) => {
     expect(findExample(headword, sentence)).toBeUndefined();

@@ -73,8 +73,12 @@ function isReliablePhrase(match: PhraseMatch, tokens: AnalyzedToken[], wordNet: 
   );
   if (!isParticle(lastWord) || !(isVerbPhrase || verbProbability > 0.5)) {
     // In a compound, only the last word inflects, and two stop words meet by chance.
-    const hasValidInflection = firstToken.word === firstWord || verbProbability > 0.5;
-    return hasValidInflection && !isStopWord(lastWord) && !match.isSplit;
+    const hasValidInflection =
+      firstToken.word === firstWord || (isVerbPhrase ?? verbProbability > 0.5);
+    // "there are still a few" does not contain "be still".
+    const endsInAdverb =
+      firstWord === "be" && getProbability(matchedTokens[1], ({ pos }) => pos === "adv") > 0.5;
+    return hasValidInflection && !endsInAdverb && !isStopWord(lastWord) && !match.isSplit;
   }
   if (verbProbability <= 0.5 || isStopWord(firstWord)) {
     return false;
