@@ -9,7 +9,7 @@ const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 /** The key, the ETag and the objects around the body. */
 const ENTRY_OVERHEAD_BYTES = 512;
 
-/** Stored as gzip: phones ask for that encoding, and it is a tenth of the size. */
+/** Stored as gzip: phones ask for that encoding, and it is a fraction of the size. */
 export interface EncodedResponse {
   gzipBody: Uint8Array;
   etag: string;
