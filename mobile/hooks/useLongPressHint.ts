@@ -10,11 +10,11 @@ export function useLongPressHint(): { isHintVisible: boolean; dismissHint(): voi
   // Hides the hint even if the write fails.
   const [isDismissed, setIsDismissed] = useState(false);
 
-  return {
-    isHintVisible: loadStatus === "ready" && !isDismissalStored && !isDismissed,
-    dismissHint() {
-      setIsDismissed(true);
-      void store.update(() => true);
-    },
-  };
+  function dismissHint(): void {
+    setIsDismissed(true);
+    void store.update(() => true);
+  }
+
+  const isHintVisible = loadStatus === "ready" && !isDismissalStored && !isDismissed;
+  return { isHintVisible, dismissHint };
 }
