@@ -7,6 +7,8 @@ interface CharacterCosts {
   omission: number;
   /** Applies where the character repeats the previous one. */
   repeatedOmission: number;
+  /** The lowest of `substitutions`: 0 if the query contains the character. */
+  minSubstitution: number;
 }
 
 /**
@@ -49,7 +51,7 @@ export class EditMatrix {
     const previousRow = rows[depth - 1];
     const previousCode = termCodes[depth - 1];
     const firstLetterCost = depth === 1 ? EDIT_COSTS.firstLetter : 0;
-    const costs = (this.characterCosts[code] ??= this.computeCharacterCosts(code));
+    const costs = this.getCharacterCosts(code);
     const omissionCost =
       (code === previousCode ? costs.repeatedOmission : costs.omission) + firstLetterCost;
     termCodes[depth] = code;
@@ -92,12 +94,26 @@ export class EditMatrix {
     return this.getCost(termKey.length, this.queryCodes.length - 1);
   }
 
-  private computeCharacterCosts(code: number): CharacterCosts {
-    const character = String.fromCharCode(code);
+  /** Returns the least that `fillRow(depth, code)` adds to the previous row's lower bound. */
+  getMinRowCost(depth: number, code: number): number {
+    const { minSubstitution, omission, repeatedOmission } = this.getCharacterCosts(code);
+    return Math.min(
+      minSubstitution,
+      code === this.termCodes[depth - 1] ? repeatedOmission : omission
+    );
+  }
+
+  private getCharacterCosts(code: number): CharacterCosts {
+    return (this.characterCosts[code] ??= this.computeCharacterCosts(String.fromCharCode(code)));
+  }
+
+  private computeCharacterCosts(character: string): CharacterCosts {
+    const substitutions = Float64Array.from(this.queryCodes, (typedCode) =>
+      getSubstitutionCost(String.fromCharCode(typedCode), character)
+    );
     return {
-      substitutions: Float64Array.from(this.queryCodes, (typedCode) =>
-        getSubstitutionCost(String.fromCharCode(typedCode), character)
-      ),
+      substitutions,
+      minSubstitution: Math.min(...substitutions),
       omission: getOmissionCost(character, ""),
       repeatedOmission: getOmissionCost(character, character),
     };

@@ -42,12 +42,22 @@ export function findNearTerms(
   }
 
   /** `prefixCost` is the lowest cost of matching the query to only a start of the parent's key. */
-  function visitChildren(parent: number, depth: number, prefixCost: number): void {
+  function visitChildren(
+    parent: number,
+    depth: number,
+    parentBound: number,
+    prefixCost: number
+  ): void {
     const prefixCostLimit = Math.min(
       costLimit,
       PREFIX_COST_BASE + PREFIX_COST_PER_CHARACTER * depth
     );
     for (let node = parent + 1; node < subtreeEnds[parent]; node = subtreeEnds[node]) {
+      // Most children fail this test, which is much cheaper than filling their row.
+      const quickBound = parentBound + matrix.getMinRowCost(depth, characters[node]);
+      if (Math.min(quickBound, prefixCost) > prefixCostLimit) {
+        continue;
+      }
       const lowerBound = Math.min(matrix.fillRow(depth, characters[node]), prefixCost);
       if (lowerBound > prefixCostLimit || maxFrequencies[node] - lowerBound <= threshold) {
         continue;
@@ -65,10 +75,15 @@ export function findNearTerms(
           }
         }
       }
-      visitChildren(node, depth + 1, Math.min(stemCost, wholeCost + EDIT_COSTS.truncation));
+      visitChildren(
+        node,
+        depth + 1,
+        lowerBound,
+        Math.min(stemCost, wholeCost + EDIT_COSTS.truncation)
+      );
     }
   }
 
-  visitChildren(0, 1, Infinity);
+  visitChildren(0, 1, 0, Infinity);
   return candidates;
 }
