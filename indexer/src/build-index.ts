@@ -55,7 +55,7 @@ export async function buildIndex(
   const groups = await rankAllEntries(graph, readNetwork(), (fraction) =>
     reportProgress("Ranking suggestions", 0.35 + 0.5 * fraction)
   );
-  finalizeGroups(groups, readFunctionWordSets());
+  finalizeGroups(groups, readFunctionWordSets(), offensiveTerms);
 
   reportProgress("Collecting forms and examples", 0.85);
   const forms = buildFormRecords({ lexicon, groups, offensiveTerms });

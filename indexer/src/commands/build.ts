@@ -15,18 +15,9 @@ const progressBar = new SingleBar(
   Presets.shades_classic
 );
 progressBar.start(100, 0, { stage: "" });
-const manifest = await buildIndex(output, (stage, fraction) => {
-  if (stage != (globalThis as any).S) {
-    (globalThis as any).S = stage;
-    console.log(
-      stage,
-      process.uptime(),
-      process.memoryUsage().rss / 1e6,
-      process.memoryUsage().heapUsed / 1e6
-    );
-  }
-  progressBar.update(Math.floor(100 * fraction), { stage });
-});
+const manifest = await buildIndex(output, (stage, fraction) =>
+  progressBar.update(Math.floor(100 * fraction), { stage })
+);
 progressBar.update(100, { stage: "Done" });
 progressBar.stop();
 console.log(

@@ -15,8 +15,8 @@ export const EVIDENCE = {
   glossReverse: 12,
   plainEquivalent: 13,
   markedEquivalent: 14,
-  thesaurusForward: 15,
-  thesaurusReverse: 16,
+  thesaurus: 15,
+  vectorNeighbor: 16,
   secondOrder: 17,
   derivation: 18,
   /** 1 if the two share a synset. */

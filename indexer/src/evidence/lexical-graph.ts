@@ -1,4 +1,5 @@
 import type { Synset } from "../lexicon/wordnet";
+import { readVectorNeighbors } from "../tables/vector-neighbor-table";
 import { readWordVectors } from "../tables/word-vector-table";
 import type { Lexicon, LinkSources } from "../vocabulary/build-vocabulary";
 import type { Entry } from "../vocabulary/vocabulary";
@@ -6,7 +7,11 @@ import type { DirectLinks } from "./direct-evidence";
 import { buildNeighborMatrix } from "./neighbors";
 import { buildPivotGraph } from "./pivot-graph";
 import { type SparseMatrix, transposeMatrix } from "./sparse-matrix";
-import { buildEquivalentMatrix, buildThesaurusMatrix } from "./term-links";
+import {
+  buildEquivalentMatrix,
+  buildThesaurusMatrix,
+  buildVectorNeighborMatrix,
+} from "./term-links";
 import { buildEntryVectors, buildGlossVectors, type VectorMatrix } from "./word-vectors";
 import { buildWordNetGraph } from "./wordnet-graph";
 
@@ -17,8 +22,7 @@ export interface LexicalGraph {
   links: DirectLinks;
   neighbors: SparseMatrix;
   thesaurus: SparseMatrix;
-  /** The transpose of `thesaurus`. */
-  thesaurusRoots: SparseMatrix;
+  vectorNeighbors: SparseMatrix;
   entryVectors: VectorMatrix;
   /** By synset id. */
   glossVectors: VectorMatrix;
@@ -40,15 +44,14 @@ export function buildLexicalGraph(lexicon: Lexicon, sources: LinkSources): Lexic
     plainEquivalents,
     markedEquivalents: transposeMatrix(plainEquivalents, entries.length),
   };
-  const thesaurus = buildThesaurusMatrix(sources.thesaurus, vocabulary);
   const wordVectors = readWordVectors();
   return {
     entries,
     synsets: wordNet.synsets,
     links,
     neighbors: buildNeighborMatrix(entries, links),
-    thesaurus,
-    thesaurusRoots: transposeMatrix(thesaurus, entries.length),
+    thesaurus: buildThesaurusMatrix(sources.thesaurus, vocabulary),
+    vectorNeighbors: buildVectorNeighborMatrix(readVectorNeighbors(), vocabulary),
     entryVectors: buildEntryVectors(entries, wordVectors),
     glossVectors: buildGlossVectors(wordNet.synsets, wordVectors, readingsByForm),
   };

@@ -1,4 +1,5 @@
 import type { ThesaurusLists } from "../tables/thesaurus-table";
+import type { VectorNeighbors } from "../tables/vector-neighbor-table";
 import { raiseToMaximum } from "../utils/collections";
 import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
 import { type SparseMatrix, SparseMatrixBuilder } from "./sparse-matrix";
@@ -36,6 +37,27 @@ export function buildThesaurusMatrix(lists: ThesaurusLists, vocabulary: Vocabula
     for (const id of ids) {
       builder.addValue(id, 1 / Math.sqrt(ids.size));
     }
+    builder.endRow();
+  }
+  return builder.build();
+}
+
+/** Links each common word to the words with the nearest vectors, the nearest strongest. */
+export function buildVectorNeighborMatrix(
+  lists: VectorNeighbors[],
+  vocabulary: Vocabulary
+): SparseMatrix {
+  const neighborsByEntry = new Map(
+    lists.map(({ word, pos, neighbors }) => [vocabulary.findEntry(word, pos), neighbors])
+  );
+  const builder = new SparseMatrixBuilder();
+  for (const entry of vocabulary.entries) {
+    neighborsByEntry.get(entry)?.forEach((word, index) => {
+      const neighbor = vocabulary.findEntry(word, entry.pos);
+      if (neighbor) {
+        builder.addValue(neighbor.id, 1 / (1 + 0.2 * index));
+      }
+    });
     builder.endRow();
   }
   return builder.build();

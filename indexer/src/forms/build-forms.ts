@@ -1,4 +1,4 @@
-import { foldTerm, generalizePronouns } from "@akin/contract";
+import { foldTerm, generalizePronouns, removeDiacritics } from "@akin/contract";
 import type { FormRecord } from "@akin/contract/index-files";
 
 import { convertToZipf, getFrequency } from "../lexicon/frequencies";
@@ -13,6 +13,10 @@ import { collectFormReadings, type FormReading } from "./form-readings";
 const MAX_FURTHER_GROUP_COUNT = 5;
 /** Closed-class phrases such as "in spite of" are in no frequency list, and are common. */
 const FUNCTION_PHRASE_ZIPF = 3.5;
+
+/** A short rare word ("avo") is far more often the start of a common one. */
+const SHORT_WORD_LENGTH = 4;
+const MIN_COMPLETION_ZIPF = 2;
 
 export interface FormSources {
   lexicon: Pick<Lexicon, "vocabulary" | "frequencies">;
@@ -59,7 +63,15 @@ function getSuggestMode(
   if (isOffensive) {
     return "never";
   }
-  if (isFunctionWord || suggestible.some(({ entry }) => entry.term === form)) {
+  const isRareWord =
+    !/[ -]/.test(form) &&
+    estimateZipf(form, readings, sources) < MIN_COMPLETION_ZIPF &&
+    form.length <= SHORT_WORD_LENGTH;
+  const isInflectedPhrase = form.includes(" ") && readings.some((reading) => reading.isInflected);
+  if (
+    isFunctionWord ||
+    (suggestible.some(({ entry }) => entry.term === form) && !isRareWord && !isInflectedPhrase)
+  ) {
     return "completion";
   }
   return suggestible.length > 0 && !form.includes(" ") ? "correction" : "never";
@@ -67,7 +79,7 @@ function getSuggestMode(
 
 function estimateZipf(form: string, readings: FormReading[], sources: FormSources): number {
   if (!/[ '-]/.test(form)) {
-    return convertToZipf(getFrequency(sources.lexicon.frequencies, form));
+    return convertToZipf(getFrequency(sources.lexicon.frequencies, removeDiacritics(form)));
   }
   return readings.length === 0
     ? FUNCTION_PHRASE_ZIPF

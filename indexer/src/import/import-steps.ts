@@ -2,6 +2,7 @@ import { importDictionaries } from "./dictionaries/import-dictionaries";
 import { importGcideLabels } from "./gcide/import-gcide-labels";
 import { importParallelText } from "./parallel-text/import-parallel-text";
 import { importThesaurus } from "./thesaurus/import-thesaurus";
+import { importVectorNeighbors } from "./word-vectors/import-vector-neighbors";
 import { importWordVectors } from "./word-vectors/import-word-vectors";
 import { importTranslations } from "./translations/import-translations";
 
@@ -16,4 +17,5 @@ export const IMPORT_STEPS: Record<string, ImportStep> = {
   translations: importTranslations,
   thesaurus: importThesaurus,
   "word-vectors": importWordVectors,
+  "vector-neighbors": importVectorNeighbors,
 };

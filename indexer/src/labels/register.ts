@@ -16,21 +16,27 @@ const REGISTER_BY_USAGE: Record<SynsetUsage, Register> = {
   formal: "literary",
 };
 
+const MIN_MEANING_OVERLAP = 2;
+
 export interface RegisterContext {
   synsets: Synset[];
   offensiveTerms: OffensiveTerms;
-  /** Identifies the sense: the entry ids of the headword and of its leading suggestions. */
+  /** Identifies the sense: the entry id of the headword, then those of its leading suggestions. */
   senseEntryIds: number[];
 }
 
 function findLexiconRegister(entry: Entry, senseEntryIds: number[]): Register | undefined {
   const matches = entry.meanings
-    .map(({ register, scope, equivalentIds }) => ({
-      register,
-      scope,
-      overlap: equivalentIds.filter((id) => senseEntryIds.includes(id)).length,
-    }))
-    .filter(({ scope, overlap }) => scope === "all" || overlap > 0);
+    .map(({ register, scope, equivalentIds }) => {
+      const sharedIds = equivalentIds.filter((id) => senseEntryIds.includes(id));
+      // One shared suggestion can be chance; the headword itself counts twice.
+      return {
+        register,
+        scope,
+        overlap: sharedIds.length + Number(sharedIds.includes(senseEntryIds[0])),
+      };
+    })
+    .filter(({ scope, overlap }) => scope === "all" || overlap >= MIN_MEANING_OVERLAP);
   return findMaximum(matches, ({ overlap }) => overlap)?.register;
 }
 

@@ -1,65 +1,107 @@
 import type { Relation } from "@akin/contract";
 
+import type { Synset } from "../lexicon/wordnet";
 import type { ScoredCandidate } from "../ranking/score-senses";
-const P = (name: string, value: number): number => (globalThis as any).P?.[name] ?? value;
 
-const CONCRETE = new Set([5, 6, 8, 13, 17, 20, 27]);
-const CLOSED = new Set([15, 18, 23, 24, 28]);
+/** WordNet's noun categories of things: animals, artifacts, foods, people, places, units and so on. */
+const CONCRETE_CATEGORY_NUMBERS = new Set([5, 6, 8, 13, 15, 17, 18, 20, 23, 27, 28]);
 
-export function findRelation(
-  scored: ScoredCandidate,
-  category: number,
-  isMain: boolean
-): Relation | null {
-  if (scored.isListed) {
-    return "synonym";
-  }
-  const { link, candidate, acceptance } = scored;
+const MIN_GENERIC_ZIPF = 4.8;
+const MIN_CONFIRMING_LANGUAGE_COUNT = 3;
+const LINK_STRENGTH_WEIGHT = 0.3;
+const MAX_PIVOT_SCORE = 0.3;
+const MIN_SENSE_AFFINITY = 0.1;
+const MIN_CONFIRMING_AFFINITY = 0.18;
+
+/** The confidence that a synonym needs, by what else speaks for it. */
+const MIN_CONFIDENCE = {
+  corroborated: 0.16,
+  uncorroborated: 0.2,
+  /** Translated alike, among things: most neighbors of a thing are other things. */
+  concrete: 0.24,
+  /** Only WordNet's hierarchy or similar contexts link two nouns or verbs. */
+  taxonomic: 0.3,
+};
+/** A broader term needs this much more. */
+const HYPERNYM_MARGIN = 0.06;
+/** A broader thing is a synonym only if it is mostly translated alike. */
+const MIN_CONCRETE_HYPERNYM_STRENGTH = 0.45;
+
+/**
+ * Acceptance is learned on common words and underrates two rare terms that the sources link
+ * closely, so the strength of that link is added to it.
+ */
+export function computeConfidence({ candidate, link, acceptance }: ScoredCandidate): number {
   const linkStrength = Math.min(1, candidate.directStrength) * candidate.neighborCosine;
-  const confidence = acceptance + P("ls", 0.3) * linkStrength * link.relativeCloseness;
-  const isDirect = link.relation !== null && link.relation !== "sibling";
-  const fitsSense = isDirect || link.neighborAffinity >= P("n", 0.1);
-  if (!fitsSense && !isMain) {
-    return null;
+  const senseStrength = Math.min(MAX_PIVOT_SCORE, link.pivotScore);
+  return (
+    acceptance + LINK_STRENGTH_WEIGHT * (linkStrength * link.relativeCloseness + senseStrength)
+  );
+}
+
+/** True if a source other than WordNet's hierarchy links the candidate to the headword. */
+export function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
+  return candidate.sharedLanguageCount >= 2 || candidate.isInThesaurus || link.glossWeight === 1;
+}
+
+function hasPointer({ link }: ScoredCandidate): boolean {
+  return link.relation !== null && link.relation !== "sibling";
+}
+
+/** True if the candidate resembles this sense, and not only the headword. */
+export function matchesSense(scored: ScoredCandidate): boolean {
+  return (
+    scored.isListed || hasPointer(scored) || scored.link.neighborAffinity >= MIN_SENSE_AFFINITY
+  );
+}
+
+/** True for a very common word that only WordNet's hierarchy links to the sense: "move" for "dodge". */
+export function isGeneric({ candidate, link, isListed }: ScoredCandidate): boolean {
+  return (
+    !isListed &&
+    link.relation === "hypernym" &&
+    candidate.entry.writtenZipf >= MIN_GENERIC_ZIPF &&
+    candidate.sharedLanguageCount < MIN_CONFIRMING_LANGUAGE_COUNT
+  );
+}
+
+/**
+ * The ranker underrates a minor meaning, which has little of the headword's evidence. A term on
+ * which the thesaurus, several languages and the sense's own terms all agree fits it regardless.
+ */
+function isConfirmed({ candidate, link }: ScoredCandidate): boolean {
+  return (
+    candidate.isInThesaurus &&
+    candidate.sharedLanguageCount >= MIN_CONFIRMING_LANGUAGE_COUNT &&
+    link.neighborAffinity >= MIN_CONFIRMING_AFFINITY &&
+    link.relativeCloseness === 1
+  );
+}
+
+function getMinConfidence(scored: ScoredCandidate, synset: Synset): number {
+  const { candidate, link } = scored;
+  const isHypernym = link.relation === "hypernym";
+  if (CONCRETE_CATEGORY_NUMBERS.has(synset.categoryNumber) && link.relation !== "same") {
+    const isTranslatedAlike =
+      candidate.sharedLanguageCount >= 2 &&
+      (!isHypernym || candidate.directStrength >= MIN_CONCRETE_HYPERNYM_STRENGTH);
+    return isTranslatedAlike ? MIN_CONFIDENCE.concrete : Infinity;
   }
-  const L = candidate.sharedLanguageCount;
-  const corroborated = L >= 2 || candidate.isInThesaurus || link.glossWeight === 1;
-  if ((CONCRETE.has(category) || CLOSED.has(category)) && link.relation !== "same") {
-    if (
-      fitsSense &&
-      L >= 2 &&
-      confidence >=
-        (link.relation === "hypernym" && candidate.directStrength < 0.45 ? 1 : P("cs", 0.24))
-    ) {
-      return "synonym";
-    }
-    const supported = CLOSED.has(category)
-      ? link.relation === "hypernym" ||
-        L >= 2 ||
-        (candidate.isInThesaurus && candidate.neighborCosine >= 0.2 && link.relation !== "sibling")
-      : link.relation === "hypernym" ||
-        L >= 1 ||
-        candidate.isInThesaurus ||
-        confidence >= P("cx", 0.1);
-    return (supported || P("cl", 0)) && confidence >= (isMain ? P("ca", 0.05) : 0.1)
-      ? "analogy"
-      : null;
+  const margin = isHypernym ? HYPERNYM_MARGIN : 0;
+  if (isCorroborated(scored)) {
+    return MIN_CONFIDENCE.corroborated + margin;
   }
-  const needsSupport =
-    candidate.entry.pos === "noun" || (isDirect && candidate.entry.pos === "verb");
-  const synonymThreshold = corroborated
-    ? P("s1", 0.16)
-    : needsSupport
-      ? P("s3", 0.3)
-      : P("s2", 0.2);
-  if (
-    (fitsSense || acceptance >= 0.2) &&
-    confidence >= synonymThreshold + (link.relation === "hypernym" ? P("hy", 0.06) : 0)
-  ) {
-    return "synonym";
-  }
-  if (!isMain)
-    return confidence >= (corroborated ? P("m1", 0.07) : P("m2", 0.12)) ? "analogy" : null;
-  const bonus = P("nb", 0.1) * Math.min(0.4, link.neighborAffinity) + P("fb", 1) * scored.fit;
-  return confidence + bonus >= (corroborated ? P("a1", 0.08) : P("a2", 0.12)) ? "analogy" : null;
+  const isTaxonomic = synset.pos === "noun" || (synset.pos === "verb" && hasPointer(scored));
+  return (isTaxonomic ? MIN_CONFIDENCE.taxonomic : MIN_CONFIDENCE.uncorroborated) + margin;
+}
+
+/** A synonym can replace the headword in the sense `synset`; an analogy names a related notion. */
+export function getRelation(scored: ScoredCandidate, synset: Synset): Relation {
+  const isSynonym =
+    scored.isListed ||
+    isConfirmed(scored) ||
+    (matchesSense(scored) &&
+      !isGeneric(scored) &&
+      computeConfidence(scored) >= getMinConfidence(scored, synset));
+  return isSynonym ? "synonym" : "analogy";
 }

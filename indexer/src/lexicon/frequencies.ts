@@ -11,6 +11,9 @@ const ZIPF_CONSTANT = 0.09;
 /** Past this rank, frequency falls with the square of the rank. */
 const ZIPF_BREAK_RANK = 10_000;
 
+/** The subtitle counts split "don't" into "don" and "t", which inflates these words. */
+const CONTRACTION_STEMS = ["don", "won", "haven", "ain"];
+
 /** Occurrences per billion words, by lowercase word form. */
 export interface WordFrequencies {
   spoken: Map<string, number>;
@@ -28,6 +31,9 @@ export function readWordFrequencies(): WordFrequencies {
     const rank = index + 1;
     written.set(word, (BILLION * ZIPF_CONSTANT) / (rank * Math.max(1, rank / ZIPF_BREAK_RANK)));
   });
+  for (const stem of CONTRACTION_STEMS) {
+    spoken.set(stem, written.get(stem) ?? 0);
+  }
   return { spoken, written };
 }
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { memoize } from "../utils/memoize";
 import { readLexiconFile, splitTermList } from "./register-lexicon";
 
 const categorySchema = z.enum(["slur", "profanity", "sense"]);
@@ -9,6 +10,12 @@ export class OffensiveTerms {
   private readonly slurs = new Set<string>();
   private readonly profanities = new Set<string>();
   private readonly demeaningContexts = new Map<string, string[]>();
+
+  /** True if `term` or one of its words is a slur. */
+  readonly isSlur = memoize((term: string) => hasTermOrWord(this.slurs, term));
+
+  /** True if `term` or one of its words is a profanity. */
+  readonly isProfanity = memoize((term: string) => hasTermOrWord(this.profanities, term));
 
   constructor(rows: string[][]) {
     for (const [term, category, contexts] of rows) {
@@ -24,16 +31,6 @@ export class OffensiveTerms {
           break;
       }
     }
-  }
-
-  /** True if `term` or one of its words is a slur. */
-  isSlur(term: string): boolean {
-    return hasTermOrWord(this.slurs, term);
-  }
-
-  /** True if `term` or one of its words is a profanity. */
-  isProfanity(term: string): boolean {
-    return hasTermOrWord(this.profanities, term);
   }
 
   isOffensive(term: string): boolean {

@@ -70,7 +70,7 @@ export class CandidateFinder {
   findCandidates(headword: Entry): Candidate[] {
     const { entries } = this.graph;
     collectDirectEvidence(this.evidence, this.graph.links, headword);
-    this.addThesaurusEvidence(headword);
+    this.addListedEvidence(headword);
     this.addSecondOrderEvidence(headword);
     this.addDerivationEvidence(headword);
 
@@ -97,12 +97,12 @@ export class CandidateFinder {
       .slice(0, limit);
   }
 
-  private addThesaurusEvidence(headword: Entry): void {
+  private addListedEvidence(headword: Entry): void {
     visitRow(this.graph.thesaurus, headword.id, (id) =>
-      this.evidence.set(id, EVIDENCE.thesaurusForward, 1)
+      this.evidence.set(id, EVIDENCE.thesaurus, 1)
     );
-    visitRow(this.graph.thesaurusRoots, headword.id, (id) =>
-      this.evidence.set(id, EVIDENCE.thesaurusReverse, 1)
+    visitRow(this.graph.vectorNeighbors, headword.id, (id, weight) =>
+      this.evidence.set(id, EVIDENCE.vectorNeighbor, weight)
     );
   }
 
@@ -144,8 +144,8 @@ export class CandidateFinder {
       0.4 * this.evidence.get(id, EVIDENCE.derivation) +
       0.3 * this.evidence.get(id, EVIDENCE.markedEquivalent) +
       0.15 * this.evidence.get(id, EVIDENCE.sameSynset) +
-      0.07 * this.evidence.get(id, EVIDENCE.thesaurusForward) +
-      0.05 * this.evidence.get(id, EVIDENCE.thesaurusReverse)
+      0.11 * this.evidence.get(id, EVIDENCE.thesaurus) +
+      0.2 * Math.sign(this.evidence.get(id, EVIDENCE.vectorNeighbor))
     );
   }
 
@@ -164,9 +164,7 @@ export class CandidateFinder {
       entry,
       directStrength: computeDirectStrength(this.evidence, entry.id),
       sharedLanguageCount: this.evidence.get(entry.id, EVIDENCE.dictionaryLanguages),
-      isInThesaurus:
-        this.evidence.get(entry.id, EVIDENCE.thesaurusForward) > 0 ||
-        this.evidence.get(entry.id, EVIDENCE.thesaurusReverse) > 0,
+      isInThesaurus: this.evidence.get(entry.id, EVIDENCE.thesaurus) > 0,
       isMarkedEquivalent: this.evidence.get(entry.id, EVIDENCE.markedEquivalent) > 0,
       neighborCosine,
       thesaurusCosine,

@@ -116,13 +116,13 @@ export const PAIR_FEATURES: Feature<Pair>[] = [
     (pair) => pair.candidate.priority / pair.topPriority
   ),
   createPairFeature("priorityRank", "priority", ({ rank }) => Math.log1p(rank)),
-  // Each term in the other's thesaurus list, and the overlap of the two lists.
-  createEvidenceFeature("thesaurusForward", "thesaurus", Number),
-  createEvidenceFeature("thesaurusReverse", "thesaurus", Number),
+  // The thesaurus links the two terms, and the overlap of their lists in it.
+  createEvidenceFeature("thesaurus", "thesaurus", Number),
   createPairFeature("thesaurusCosine", "thesaurus", ({ candidate }) =>
     Math.sqrt(candidate.thesaurusCosine)
   ),
-  // The similarity of the contexts in which the two terms occur.
+  // The similarity of the contexts in which the two terms occur, and its rank.
+  createEvidenceFeature("vectorNeighbor", "wordVectors", Number),
   createPairFeature("vectorCosine", "wordVectors", ({ candidate }) => candidate.vectorCosine ?? 0),
   createPairFeature(
     "lacksVector",

@@ -1,7 +1,8 @@
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { distributeOverSenses } from "../senses/sense-distribution";
 import { type SenseProfile, SenseProfiler } from "../senses/sense-profiles";
-import { findSenseSeeds } from "../senses/sense-seeds";
+import { findMissingSeeds } from "../senses/missing-senses";
+import { findSenseSeeds, type SenseSeed } from "../senses/sense-seeds";
 import type { Entry } from "../vocabulary/vocabulary";
 import { type Candidate, CandidateFinder } from "./candidates";
 import { FEATURES, PAIR_FEATURES, SENSE_FEATURES } from "./features";
@@ -52,9 +53,10 @@ export class HeadwordAnalyzer {
   analyzeHeadword(headword: Entry): HeadwordAnalysis {
     const candidates = this.candidateFinder.findCandidates(headword);
     const candidateIndexes = new Map(candidates.map(({ entry }, index) => [entry.id, index]));
-    const profiles = findSenseSeeds(this.graph, headword, candidates).map((seed) =>
-      this.senseProfiler.buildProfile(headword, seed, candidates, candidateIndexes)
-    );
+    const buildProfile = (seed: SenseSeed): SenseProfile =>
+      this.senseProfiler.buildProfile(headword, seed, candidates, candidateIndexes);
+    const profiles = findSenseSeeds(this.graph, headword, candidates).map(buildProfile);
+    profiles.push(...findMissingSeeds(this.graph, candidates, profiles).map(buildProfile));
     const { dictionaryWords } = this.graph.links;
     distributeOverSenses(profiles, candidates, candidateIndexes, dictionaryWords, headword.id);
     const rows = selectRows(profiles, candidates.length);

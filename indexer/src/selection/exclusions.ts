@@ -5,7 +5,7 @@ import type { HeadwordAnalysis } from "../ranking/headword-analyzer";
 import type { ScoredCandidate } from "../ranking/score-senses";
 import type { SenseSeed } from "../senses/sense-seeds";
 import type { Entry } from "../vocabulary/vocabulary";
-import { OppositeDetector } from "./opposites";
+import { isContrastingTerm, OppositeDetector } from "./opposites";
 import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } from "./word-forms";
 
 /** `seeds` are the senses of the group that would list the candidate. */
@@ -44,12 +44,14 @@ export class ExclusionRules {
       }
       // These heuristics yield to a source that lists the candidate as a synonym in the sense.
       return (
-        (entry.classShare < MIN_CLASS_SHARE && scored.link.relation === null) ||
+        (entry.classShare < MIN_CLASS_SHARE &&
+          scored.link.relation === null &&
+          scored.candidate.sharedLanguageCount < 2) ||
         truncatedVerbs.has(entry) ||
         isPartOf(entry, headword) ||
         isPartOf(headword, entry) ||
         this.oppositeDetector.isOpposite(headword, scored.candidate) ||
-        seeds.some(({ synset }) => this.oppositeDetector.isContrastingSibling(scored, synset))
+        isContrastingTerm(headword, scored)
       );
     };
   }

@@ -1,6 +1,5 @@
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { computeRowDotProduct, SparseAccumulator, visitRow } from "../evidence/sparse-matrix";
-import { computeDotProduct, getVector } from "../evidence/word-vectors";
 import { getRelatedSynsets, POINTER_SYMBOLS, type Synset } from "../lexicon/wordnet";
 import type { Candidate } from "../ranking/candidates";
 import type { ScoredCandidate } from "../ranking/score-senses";
@@ -23,7 +22,8 @@ const CONTRASTING_AFFIXES: [RegExp, string][] = [
 ];
 /** A rarer sense of the headword does not make a common synonym an opposite. */
 const MIN_SENSE_PROBABILITY = 0.02;
-const MIN_CONTRAST_COSINE = 0.9;
+const MIN_CONTRAST_COSINE = 0.76;
+const MIN_CONTRAST_LANGUAGE_COUNT = 5;
 
 function negates(term: string, base: string): boolean {
   const hasNegativePrefix =
@@ -38,6 +38,22 @@ function negates(term: string, base: string): boolean {
 export function areMorphologicalOpposites(first: string, second: string): boolean {
   const sharesAnEnd = first.at(-1) === second.at(-1) || first[0] === second[0];
   return sharesAnEnd && (negates(first, second) || negates(second, first));
+}
+
+/**
+ * True for members of one set that exclude each other: "north" and "east", "uncle" and "nephew".
+ * They occur in the same contexts, yet hardly any language translates them alike.
+ */
+export function isContrastingTerm(headword: Entry, { candidate, link }: ScoredCandidate): boolean {
+  const isPeer = link.relation === null || link.relation === "sibling";
+  const areWidelyTranslated =
+    Math.min(headword.languageCount, candidate.entry.languageCount) >= MIN_CONTRAST_LANGUAGE_COUNT;
+  return (
+    isPeer &&
+    areWidelyTranslated &&
+    candidate.sharedLanguageCount <= 1 &&
+    (candidate.vectorCosine ?? 0) >= MIN_CONTRAST_COSINE
+  );
 }
 
 /** Recognizes the opposites of one headword at a time. */
@@ -93,23 +109,6 @@ export class OppositeDetector {
       return true;
     }
     return this.computeAntonymCosine(entry) > neighborCosine;
-  }
-
-  /**
-   * True for two terms under one heading whose definitions differ in a detail and whose
-   * translations differ: "north" and "east", "uncle" and "nephew".
-   */
-  isContrastingSibling({ candidate, link }: ScoredCandidate, synset: Synset): boolean {
-    if (link.relation !== "sibling" || candidate.sharedLanguageCount >= 2) {
-      return false;
-    }
-    const { glossVectors } = this.graph;
-    const cosine = computeDotProduct(
-      glossVectors,
-      link.relatedSynsetId,
-      getVector(glossVectors, synset.id)
-    );
-    return cosine >= MIN_CONTRAST_COSINE;
   }
 
   private computeAntonymCosine(entry: Entry): number {

@@ -1,21 +1,45 @@
 import type { FunctionWordSet } from "../lexicon/function-words";
+import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { addFunctionWordGroups } from "../senses/function-word-groups";
-import type { SenseGroup, SenseGroups } from "../senses/sense-group";
+import type { GroupTerm, SenseGroup, SenseGroups } from "../senses/sense-group";
 import { computeSum } from "../utils/collections";
+import { BOLD_ROW_COUNT } from "./select-suggestions";
 
 const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_COUNT = 12;
 /** A meaning with this share of the headword's use keeps its group however few terms it has. */
 const MAIN_MEANING_SHARE = 0.35;
+/** Keeps a demoted term's score below that of the last bold row after rounding. */
+const DEMOTION_FACTOR = 0.8;
+
+/** Moves profanities below the bold rows, or removes them if the other terms cannot fill these. */
+export function demoteProfanities(terms: GroupTerm[], offensiveTerms: OffensiveTerms): GroupTerm[] {
+  const politeTerms = terms.filter(({ term }) => !offensiveTerms.isProfanity(term));
+  if (politeTerms.length === terms.length || politeTerms.length < BOLD_ROW_COUNT) {
+    return politeTerms;
+  }
+  const maxFit = DEMOTION_FACTOR * politeTerms[BOLD_ROW_COUNT - 1].fit;
+  return terms
+    .map((term) =>
+      politeTerms.includes(term) ? term : { ...term, fit: Math.min(term.fit, maxFit) }
+    )
+    .sort((first, second) => second.fit - first.fit);
+}
 
 /** Removes suggestions that have no results themselves, until every remaining one has. */
-export function removeDeadEnds(groups: SenseGroups): void {
+export function removeTermsWithoutResults(
+  groups: SenseGroups,
+  offensiveTerms: OffensiveTerms
+): void {
   let headwordCount;
   do {
     headwordCount = groups.size;
     for (const [headword, headwordGroups] of groups) {
+      const isProfane = offensiveTerms.isProfanity(headword);
       for (const group of headwordGroups) {
-        group.terms = group.terms.filter(({ term }) => groups.has(term));
+        const terms = group.terms.filter(({ term }) => groups.has(term));
+        // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
+        group.terms = isProfane ? terms : demoteProfanities(terms, offensiveTerms);
       }
       if (headwordGroups.every((group) => group.terms.length === 0)) {
         groups.delete(headword);
@@ -38,9 +62,13 @@ export function selectGroups(groups: SenseGroup[]): SenseGroup[] {
 }
 
 /** Completes the ranked `groups` in place, leaving for each headword what the app shows. */
-export function finalizeGroups(groups: SenseGroups, functionWordSets: FunctionWordSet[]): void {
+export function finalizeGroups(
+  groups: SenseGroups,
+  functionWordSets: FunctionWordSet[],
+  offensiveTerms: OffensiveTerms
+): void {
   addFunctionWordGroups(groups, functionWordSets);
-  removeDeadEnds(groups);
+  removeTermsWithoutResults(groups, offensiveTerms);
   for (const [headword, headwordGroups] of groups) {
     groups.set(headword, selectGroups(headwordGroups));
   }

@@ -27,7 +27,7 @@ function reduceSpelling(term: string): string {
   );
 }
 
-export const getReducedSpelling = memoize((entry: Entry) => reduceSpelling(entry.term));
+const getReducedSpelling = memoize((entry: Entry) => reduceSpelling(entry.term));
 
 function countSharedSenses(first: Entry, second: Entry): number {
   return first.senses.filter(({ synset }) => second.senses.some((sense) => sense.synset === synset))
@@ -81,4 +81,17 @@ export function findTruncatedVerbs(candidates: Candidate[]): Set<Entry> {
     ({ entry, directStrength }) => directStrength < (phraseStrengths.get(entry.term) ?? 0)
   );
   return new Set(truncated.map(({ entry }) => entry));
+}
+
+/** Keeps the first of each set of spelling variants in `items`. */
+export function removeSecondSpellings<Item extends { candidate: Candidate }>(
+  items: Item[]
+): Item[] {
+  const entriesBySpelling = new Map<string, Entry>();
+  return items.filter(({ candidate: { entry } }) => {
+    const spelling = getReducedSpelling(entry);
+    const earlierEntry = entriesBySpelling.get(spelling);
+    entriesBySpelling.set(spelling, earlierEntry ?? entry);
+    return !earlierEntry || !areSpellingVariants(earlierEntry, entry);
+  });
 }

@@ -1,23 +1,33 @@
+import { isStopWord } from "../lexicon/stop-words";
+
+const MIN_LENGTH = 24;
 const PREFERRED_LENGTH = 60;
 const MAX_LENGTH = 90;
-const MIN_LENGTH = 24;
-/** Where a long definition can end without changing its meaning, the best first. */
+
+/** Where a long clause can end without changing its meaning, the best kind first. */
 const BREAK_PATTERNS = [
-  /,? (?:especially|usually|typically|often|such as|as (?:in|of|by|if|when|for|from|with)|e\.g\.|esp\.|particularly|including|but) /g,
-  /(?<!\b(?:a|an|the|of|to|or|and|such|so|fact|way|manner)),? (?:that|which|who|where|when|so that|in order to|in which|by which|used|consisting|having|characterized|resulting|containing) /g,
-  /(?<!\b(?:a|an|the|or|and|is|are|that|who|which|\w+ed|\w+ing)) (?:with|by|for|in|from|on|at) /g,
+  /,? (?:especially|usually|typically|often|such as|as (?:in|of|by|if|when|for|from|with)|e\.g\.|particularly|including|together with|but) /g,
+  /,? (?:that|which|who|where|when|so that|in order to|in which|by which|used|consisting|having|characterized|resulting|containing) /g,
+  /(?<!ed|ing) (?:with|by|for|in|from|on|at) /g,
+  /,? (?:and|or|of) |, /g,
 ];
+
+function endsWithContentWord(text: string): boolean {
+  return !isStopWord(text.slice(text.lastIndexOf(" ") + 1));
+}
 
 function shortenClause(clause: string): string {
   if (clause.length <= MAX_LENGTH) {
     return clause;
   }
   for (const pattern of BREAK_PATTERNS) {
-    const breakIndex = Array.from(clause.matchAll(pattern), (match) => match.index).findLast(
-      (index) => index >= MIN_LENGTH && index <= MAX_LENGTH
+    const shortened = Array.from(clause.matchAll(pattern), (match) =>
+      clause.slice(0, match.index)
+    ).findLast(
+      (text) => text.length >= MIN_LENGTH && text.length <= MAX_LENGTH && endsWithContentWord(text)
     );
-    if (breakIndex !== undefined) {
-      return clause.slice(0, breakIndex);
+    if (shortened !== undefined) {
+      return shortened;
     }
   }
   return `${clause.slice(0, clause.lastIndexOf(" ", MAX_LENGTH))}…`;
@@ -25,6 +35,8 @@ function shortenClause(clause: string): string {
 
 function splitClauses(definition: string): string[] {
   return definition
+    // A very short definition needs its aside: "sloping land (especially the slope beside water)".
+    .replace(/^([^(;]{1,23}) \(((?:especially|usually) [^()]{1,50})\)/, "$1, $2")
     .replace(/\([^()]*\)/g, "")
     .replace(/\([^()]*\)?|\)/g, "")
     .replace(/`([^']*)'/g, "‘$1’")

@@ -12,7 +12,7 @@ export interface SenseCluster<Item = ScoredCandidate> {
 }
 
 /** Senses merge while the mean cosine between their lists is at least this. */
-const MIN_SIMILARITY = Number(process.env.MS ?? 0.6);
+const MIN_SIMILARITY = 0.6;
 /** The threshold falls by this much for each cluster beyond `USUAL_CLUSTER_COUNT`. */
 const SIMILARITY_STEP = 0.04;
 const USUAL_CLUSTER_COUNT = 4;

@@ -68,7 +68,8 @@ function findClosestSynset(graph: LexicalGraph, terms: TermWeights): Synset | un
   );
 }
 
-function borrowSeeds(graph: LexicalGraph, candidates: Candidate[]): SenseSeed[] {
+/** Returns the synsets that best explain `candidates`, as meanings of their headword. */
+export function borrowSeeds(graph: LexicalGraph, candidates: Candidate[]): SenseSeed[] {
   const terms: TermWeights = new Map(
     candidates
       .filter(({ directStrength }) => directStrength >= MIN_BORROWING_STRENGTH)

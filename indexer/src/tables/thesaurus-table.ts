@@ -1,11 +1,16 @@
 import path from "node:path";
 
-import { DATA_DIRECTORY, readCompressedTable, writeCompressedTable } from "./table-file";
+import {
+  DATA_DIRECTORY,
+  readCompressedTable,
+  type TableRow,
+  writeCompressedTable,
+} from "./table-file";
 
 const TABLE_PATH = path.join(DATA_DIRECTORY, "thesaurus", "moby.tsv.br");
 const GAP_RADIX = 36;
 
-/** The thesaurus has no word classes or senses. */
+/** Symmetric links between terms, without word classes or senses. */
 export interface ThesaurusLists {
   /** In sorted order. */
   terms: string[];
@@ -13,30 +18,39 @@ export interface ThesaurusLists {
   relatedIndexes: number[][];
 }
 
-/** A row is a term and the gaps between the row numbers of its related terms. */
-export function writeThesaurus(relatedTerms: Map<string, string[]>): void {
-  const terms = [...new Set([...relatedTerms.keys(), ...[...relatedTerms.values()].flat()])].sort();
+/** A row is a term, then the gaps between the row numbers of the earlier terms linked to it. */
+export function encodeThesaurus(pairs: [string, string][]): TableRow[] {
+  const terms = [...new Set(pairs.flat())].sort();
   const termIndexes = new Map(terms.map((term, index) => [term, index]));
-  const rows = terms.map((term) => {
-    const indexes = (relatedTerms.get(term) ?? []).map((related) => termIndexes.get(related)!);
-    indexes.sort((first, second) => first - second);
-    return [
-      term,
-      ...indexes.map((index, position) =>
-        (index - (indexes[position - 1] ?? 0)).toString(GAP_RADIX)
-      ),
-    ];
+  const earlierIndexes = terms.map(() => new Set<number>());
+  for (const pair of pairs) {
+    const [first, second] = pair.map((term) => termIndexes.get(term)!);
+    earlierIndexes[Math.max(first, second)].add(Math.min(first, second));
+  }
+  return terms.map((term, termIndex) => {
+    const indexes = [...earlierIndexes[termIndex]].sort((first, second) => first - second);
+    const gaps = indexes.map((index, position) => index - (indexes[position - 1] ?? 0));
+    return [term, ...gaps.map((gap) => gap.toString(GAP_RADIX))];
   });
-  writeCompressedTable(TABLE_PATH, rows);
+}
+
+export function decodeThesaurus(rows: TableRow[]): ThesaurusLists {
+  const relatedIndexes = rows.map((): number[] => []);
+  rows.forEach((row, termIndex) => {
+    let index = 0;
+    for (const gap of row.slice(1)) {
+      index += parseInt(gap, GAP_RADIX);
+      relatedIndexes[termIndex].push(index);
+      relatedIndexes[index].push(termIndex);
+    }
+  });
+  return { terms: rows.map(([term]) => term), relatedIndexes };
+}
+
+export function writeThesaurus(pairs: [string, string][]): void {
+  writeCompressedTable(TABLE_PATH, encodeThesaurus(pairs));
 }
 
 export function readThesaurus(): ThesaurusLists {
-  const rows = readCompressedTable(TABLE_PATH);
-  return {
-    terms: rows.map(([term]) => term),
-    relatedIndexes: rows.map((row) => {
-      let index = 0;
-      return row.slice(1).map((gap) => (index += parseInt(gap, GAP_RADIX)));
-    }),
-  };
+  return decodeThesaurus(readCompressedTable(TABLE_PATH));
 }

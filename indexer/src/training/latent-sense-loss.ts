@@ -5,7 +5,7 @@ import type { LabelledContext, TrainingExample } from "./training-set";
 /** The probability assumed for a candidate in a sense for which it is not scored. */
 const UNSCORED_PROBABILITY = 0.003;
 /** People's answers are correlated, so their likelihood is raised to this power. */
-const LIKELIHOOD_EXPONENT = Number(process.env.LE ?? 0.6);
+const LIKELIHOOD_EXPONENT = 0.6;
 
 function computeLogLikelihood(
   probability: number,

@@ -21,12 +21,12 @@ export interface TrainingOptions {
   excludedFeatures?: number[];
 }
 
-const HIDDEN_COUNT = Number(process.env.H ?? 16);
+const HIDDEN_COUNT = 24;
 const SEMANTIC_UNIT_COUNT = HIDDEN_COUNT / 2;
-const EPOCH_COUNT = Number(process.env.EP ?? 6);
+const EPOCH_COUNT = 10;
 const BATCH_SIZE = 8;
-const LEARNING_RATE = Number(process.env.LR ?? 0.01);
-const WEIGHT_DECAY = Number(process.env.WD ?? 0.05);
+const LEARNING_RATE = 0.01;
+const WEIGHT_DECAY = 0.05;
 const INITIAL_OUTPUT_BIAS = -4;
 const RANDOM_SEED = 0.5;
 /** Rows with a smaller gradient, which are mostly those of improbable senses, are skipped. */

@@ -12,7 +12,7 @@ const RECALL_TRIAL_COUNT = 6;
  */
 const ACCEPTANCE_TRIAL_COUNT = 4;
 /** SWORDS judges what people recalled and what a thesaurus lists; any other term is likely unfit. */
-const UNJUDGED_TRIAL_COUNT = Number(process.env.UJ ?? 1);
+const UNJUDGED_TRIAL_COUNT = 1;
 
 /** The labels of one sentence, in which the headword has one unknown sense. */
 export interface LabelledContext {

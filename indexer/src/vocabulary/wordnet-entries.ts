@@ -14,7 +14,7 @@ import type { Vocabulary } from "./vocabulary";
 
 /** Capitalized words such as "Christmas" are kept from this Zipf frequency up. */
 const MIN_CAPITALIZED_ZIPF = 3.3;
-const ROMAN_NUMERAL = /^(?:x{0,3}(?:ix|iv|v?i{0,3})|(?:xl|l|xc)[xvi]*|i[lcx]+)$/;
+const ROMAN_NUMERAL = /^(?:l|xl|xc)?[xvi]*$/;
 
 function isName({ synset }: WordSense): boolean {
   return synset.pointers.some((pointer) => pointer.symbol === POINTER_SYMBOLS.instanceHypernym);
@@ -51,6 +51,7 @@ function getSpellingPenalty(lemma: string, senses: WordSense[]): number {
 
 function addSenses(
   vocabulary: Vocabulary,
+  wordNet: WordNet,
   spelling: string,
   pos: WordClass,
   senses: WordSense[]
@@ -68,7 +69,12 @@ function addSenses(
     return;
   }
   const entry = vocabulary.addEntry(lemma, pos);
-  entry.displayText = spelling;
+  const americanSpelling = convertToAmerican(lemma);
+  const lacksAmericanSpelling = !wordNet.sensesByLemma.has(americanSpelling);
+  entry.displayText = lacksAmericanSpelling ? americanSpelling : spelling;
+  if (lacksAmericanSpelling) {
+    vocabulary.addSpelling(americanSpelling, entry);
+  }
   entry.senses = senses;
   entry.isSuggestible = !isAbbreviation(lemma);
 }
@@ -93,7 +99,7 @@ export function addWordNetEntries(
         ({ synset }) => synset.pos === pos && synset.members.includes(spelling)
       );
       if (classSenses.length > 0) {
-        addSenses(vocabulary, spelling, pos, classSenses);
+        addSenses(vocabulary, wordNet, spelling, pos, classSenses);
       }
     }
   }

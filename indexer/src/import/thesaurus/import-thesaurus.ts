@@ -9,13 +9,15 @@ function isCommonTerm(term: string): boolean {
   return getQueryError(term) === null && term === term.toLowerCase();
 }
 
-/** Parses the Moby Thesaurus: one line a root term, followed by its related terms. */
-export function parseThesaurus(text: string): Map<string, string[]> {
-  const lines = text
-    .split(/\r?\n/)
-    .map((line) => line.split(","))
-    .filter(([rootTerm]) => isCommonTerm(rootTerm));
-  return new Map(lines.map(([rootTerm, ...terms]) => [rootTerm, terms.filter(isCommonTerm)]));
+/** Returns the linked pairs. Each line of the Moby Thesaurus is a root term and its related terms. */
+export function parseThesaurus(text: string): [string, string][] {
+  return text.split(/\r?\n/).flatMap((line) => {
+    const [rootTerm, ...terms] = line.split(",");
+    const relatedTerms = isCommonTerm(rootTerm) ? terms.filter(isCommonTerm) : [];
+    return relatedTerms
+      .filter((term) => term !== rootTerm)
+      .map((term): [string, string] => [rootTerm, term]);
+  });
 }
 
 export function importThesaurus(packagesDirectory: string): void {
