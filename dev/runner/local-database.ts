@@ -5,6 +5,8 @@ import { userInfo } from "node:os";
  * create a role of that name that needs no password.
  */
 export function getLocalDatabaseUrl(): string {
-  const roleName = encodeURIComponent(userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${roleName}@127.0.0.1:5432/akin`;
+  return (
+    process.env.DATABASE_URL ||
+    `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/akin`
+  );
 }
