@@ -27,6 +27,7 @@ const VARIANTS = {
   control: { fontSize: 15, lineHeight: 21, font: "regular" },
   caption: { fontSize: 14, lineHeight: 20, font: "regular" },
   tag: { fontSize: 13, lineHeight: 18, font: "regular" },
+  barCaption: { fontSize: 14.5, lineHeight: 19, font: "regular", maxScale: 1.4 },
   sectionLabel: { fontSize: 12, lineHeight: 16, font: "semibold" },
 } satisfies Record<string, TextVariantDefinition>;
 

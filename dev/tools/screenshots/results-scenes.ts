@@ -21,7 +21,7 @@ export const RESULTS_SCENES: Scene[] = [
     path: AVOID_PATH,
     isMain: true,
     storage: FRESH_INSTALL,
-    expectedText: "Got it",
+    expectedText: "Hold a word",
   },
   {
     name: "results-grouped-alphabetical",

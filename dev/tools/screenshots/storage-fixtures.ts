@@ -26,7 +26,7 @@ const history: Omit<HistoryEntry, "id">[] = [
 ].map((text) => ({ text, lookedUpAt: getPastDate(0) }));
 
 const savedTerms: Omit<SavedTerm, "id">[] = [
-  { term: "eschew", note: "For the second chapter", savedAt: getPastDate(0) },
+  { term: "serendipity", note: "For the second chapter", savedAt: getPastDate(0) },
   { term: "steer clear of", note: "", savedAt: getPastDate(0) },
   { term: "piece of cake", note: "", savedAt: getPastDate(1) },
   { term: "felicitous", note: "Toast at the wedding", savedAt: getPastDate(7) },

@@ -51,7 +51,7 @@ export const TAB_SCENES: Scene[] = [
   {
     name: "saved-note",
     path: "/saved",
-    prepare: ({ page }) => getButton(page, "Edit note for eschew").click(),
+    prepare: ({ page }) => getButton(page, "Edit note for serendipity").click(),
     expectedText: "Save note",
   },
   { name: "settings", path: "/settings", isMain: true, expectedText: "Speech rate" },

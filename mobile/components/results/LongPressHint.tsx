@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SCREEN_MARGIN } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import { TextButton } from "../button/TextButton";
+import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
 import { AppText } from "../text/AppText";
 
@@ -12,10 +12,17 @@ export function LongPressHint({ onDismiss }: { onDismiss: () => void }): ReactEl
   return (
     <View style={styles.hint}>
       <Icon name="pointer" size={18} color="primary" />
-      <AppText variant="caption" color="primary" style={styles.text}>
+      <AppText variant="barCaption" color="primary" style={styles.text}>
         Hold a word to copy, hear or save it
       </AppText>
-      <TextButton label="Got it" onPress={onDismiss} />
+      <IconButton
+        icon="close"
+        iconSize={18}
+        label="Dismiss hint"
+        background="none"
+        color="primary"
+        onPress={onDismiss}
+      />
     </View>
   );
 }
@@ -23,7 +30,8 @@ export function LongPressHint({ onDismiss }: { onDismiss: () => void }): ReactEl
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     hint: {
-      paddingHorizontal: SCREEN_MARGIN + 4,
+      paddingLeft: SCREEN_MARGIN + 5,
+      paddingRight: 8,
       flexDirection: "row",
       alignItems: "center",
       gap: 10,

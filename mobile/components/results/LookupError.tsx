@@ -13,7 +13,7 @@ const MESSAGES: Record<RequestErrorKind, ComponentProps<typeof StateMessage>> = 
   unavailable: {
     icon: "cloudAlert",
     title: "Couldn't load suggestions",
-    description: "Akin isn't answering right now. Try again in a moment.",
+    description: "Please try again in a moment.",
   },
 };
 

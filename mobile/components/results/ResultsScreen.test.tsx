@@ -184,6 +184,14 @@ describe("rows", () => {
     expect(screen.getByRole("heading", { name: "duck" })).toBeOnTheScreen();
   });
 
+  test("the hint can be dismissed", async () => {
+    await renderApp({ url: DODGE_URL });
+
+    await press("Dismiss hint");
+
+    expect(screen.queryByText(/^Hold a word/)).toBeNull();
+  });
+
   test("the hint disappears after the first long press", async () => {
     await renderApp({ url: DODGE_URL });
     expect(screen.getByText(/^Hold a word/)).toBeOnTheScreen();

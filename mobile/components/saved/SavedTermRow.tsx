@@ -55,16 +55,20 @@ export function SavedTermRow({ savedTerm, now }: SavedTermRowProps): ReactElemen
             style={styles.content}
           >
             <View style={styles.texts}>
-              <AppText font="semibold">{term}</AppText>
+              <View style={styles.heading}>
+                <AppText font="semibold" style={styles.term}>
+                  {term}
+                </AppText>
+                <AppText variant="tag" color="onSurfaceVariant">
+                  {date}
+                </AppText>
+              </View>
               {note !== "" && (
-                <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+                <AppText variant="caption" font="italic" color="onSurfaceVariant" numberOfLines={2}>
                   {note}
                 </AppText>
               )}
             </View>
-            <AppText variant="caption" color="onSurfaceVariant">
-              {date}
-            </AppText>
           </PressableRow>
           <IconButton
             icon="note"
@@ -86,8 +90,14 @@ const styles = StyleSheet.create({
     minHeight: SAVED_ROW_HEIGHT,
     paddingRight: 2,
     paddingVertical: 10,
-    flexWrap: "wrap",
-    alignContent: "center",
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: "58%" },
+  texts: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 12,
+  },
+  term: { flexShrink: 1 },
 });

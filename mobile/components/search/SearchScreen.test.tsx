@@ -146,8 +146,8 @@ describe("shortcuts", () => {
   test("a sample term on a fresh install is looked up", async () => {
     const { api } = await renderApp();
 
-    await press("Look up blithe");
+    await press("Look up wondrous");
 
-    expect(api.requests).toContainEqual({ method: "getLookup", args: ["blithe"] });
+    expect(api.requests).toContainEqual({ method: "getLookup", args: ["wondrous"] });
   });
 });

@@ -11,10 +11,10 @@ import { Icon } from "../icon/Icon";
 import { AppText } from "../text/AppText";
 
 const SAMPLE_TERMS: readonly { term: string; register: Register }[] = [
-  { term: "blithe", register: "literary" },
-  { term: "happy", register: "neutral" },
-  { term: "tickled pink", register: "familiar" },
-  { term: "stoked", register: "slang" },
+  { term: "wondrous", register: "literary" },
+  { term: "excellent", register: "neutral" },
+  { term: "terrific", register: "familiar" },
+  { term: "groovy", register: "slang" },
 ];
 
 interface WelcomeCardProps {
