@@ -7,7 +7,6 @@ import { MAX_HISTORY_ENTRIES, type HistoryEntry } from "./records";
 export interface HistoryActions {
   /** Puts `text` first, replacing an earlier lookup of the same normalized text. */
   recordLookup(text: string): Promise<boolean>;
-  removeEntry(id: string): Promise<boolean>;
   clearHistory(): Promise<boolean>;
 }
 
@@ -30,7 +29,6 @@ export function createHistoryActions(
         return [newEntry, ...otherEntries].slice(0, MAX_HISTORY_ENTRIES);
       });
     },
-    removeEntry: (id) => store.update((entries) => entries.filter((entry) => entry.id !== id)),
     clearHistory: () => store.update(() => []),
   };
 }
