@@ -1,7 +1,7 @@
 import type { SenseRecord } from "@akin/contract/index-files";
 import { z } from "zod";
 
-import { BOLD_ROW_COUNT } from "../selection/select-suggestions";
+import { BOLD_ROW_COUNT } from "../selection/bold-rows";
 import { readTextTable } from "../tables/table-file";
 import { mergeSuggestions } from "./index-reader";
 

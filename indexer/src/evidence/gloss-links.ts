@@ -21,13 +21,17 @@ const CLAUSE_PREFIX = /^(?:(?:an?|the|to|very|extremely|completely|highly) )+/;
 const NEGATED_TEXT =
   /\b(?:not|no|without|lack|lacking|lacks|never|opposite|opposed|rather than|instead of|free (?:of|from)|devoid|absence|fail to|cease|neither|nor|less)\b.*/;
 
+/** Such a clause names a topic or a usage, and no similar term. */
+const RELATIONAL_CLAUSE =
+  /^(?:of or|of and|(?:relating|related|pertaining|belonging) to|(?:often )?used) /;
+
 export function splitDefinition(definition: string): string[] {
   return definition
     .toLowerCase()
     .replace(/\([^)]*\)/g, " ")
     .split(/[;:]/)
     .map((clause) => clause.replace(NEGATED_TEXT, "").replace(/\s+/g, " ").trim())
-    .filter((clause) => clause !== "");
+    .filter((clause) => clause !== "" && !RELATIONAL_CLAUSE.test(clause));
 }
 
 function findEntryAt(

@@ -12,7 +12,7 @@ export interface FormReading {
 }
 
 /** An inflected reading of a word that is also a lemma needs this share of the lemma's use. */
-const MIN_INFLECTED_USAGE_SHARE = 0.5;
+const MIN_INFLECTED_USAGE_SHARE = 0.2;
 /** "liver" and "drawer" are nouns that this many dictionaries list, not comparatives. */
 const MIN_ESTABLISHED_LANGUAGE_COUNT = 8;
 

@@ -17,6 +17,9 @@ const REGISTER_BY_USAGE: Record<SynsetUsage, Register> = {
 };
 
 const MIN_MEANING_OVERLAP = 2;
+/** A word that people say this often is not literary, unless in one of many senses. */
+const MAX_LITERARY_SPOKEN_ZIPF = 4.1;
+const MAX_UNIFORM_SENSE_COUNT = 5;
 
 export interface RegisterContext {
   synsets: Synset[];
@@ -55,9 +58,11 @@ export function getRegister(scored: ScoredCandidate, context: RegisterContext): 
   if (context.offensiveTerms.isProfanity(entry.term)) {
     return "slang";
   }
-  return (
+  const register =
     findLexiconRegister(entry, context.senseEntryIds) ??
     findWordNetRegister(scored, context.synsets) ??
-    entry.register
-  );
+    entry.register;
+  const isCommonInSpeech =
+    entry.spokenZipf >= MAX_LITERARY_SPOKEN_ZIPF && entry.senses.length <= MAX_UNIFORM_SENSE_COUNT;
+  return register === "literary" && isCommonInSpeech ? "neutral" : register;
 }

@@ -2,6 +2,7 @@ import type { Relation } from "@akin/contract";
 
 import type { Synset } from "../lexicon/wordnet";
 import type { ScoredCandidate } from "../ranking/score-senses";
+import { getZipf } from "../vocabulary/entry-frequencies";
 
 /** WordNet's noun categories of things: animals, artifacts, foods, people, places, units and so on. */
 const CONCRETE_CATEGORY_NUMBERS = new Set([5, 6, 8, 13, 15, 17, 18, 20, 23, 27, 28]);
@@ -10,6 +11,7 @@ const MIN_GENERIC_ZIPF = 4.8;
 const MIN_CONFIRMING_LANGUAGE_COUNT = 3;
 const LINK_STRENGTH_WEIGHT = 0.3;
 const MAX_PIVOT_SCORE = 0.3;
+const MIN_SYNONYM_CLOSENESS = 0.65;
 const MIN_SENSE_AFFINITY = 0.1;
 const MIN_CONFIRMING_AFFINITY = 0.18;
 
@@ -55,12 +57,13 @@ export function matchesSense(scored: ScoredCandidate): boolean {
   );
 }
 
-/** True for a very common word that only WordNet's hierarchy links to the sense: "move" for "dodge". */
+/** True for a very common word that only WordNet's hierarchy or a definition links to the sense: "move" for "dodge". */
 export function isGeneric({ candidate, link, isListed }: ScoredCandidate): boolean {
   return (
     !isListed &&
-    link.relation === "hypernym" &&
-    candidate.entry.writtenZipf >= MIN_GENERIC_ZIPF &&
+    (link.relation === "hypernym" ||
+      (link.relation === null && link.glossWeight > 0 && link.glossWeight < 1)) &&
+    getZipf(candidate.entry) >= MIN_GENERIC_ZIPF &&
     candidate.sharedLanguageCount < MIN_CONFIRMING_LANGUAGE_COUNT
   );
 }
@@ -102,6 +105,7 @@ export function getRelation(scored: ScoredCandidate, synset: Synset): Relation {
     isConfirmed(scored) ||
     (matchesSense(scored) &&
       !isGeneric(scored) &&
+      scored.link.relativeCloseness >= MIN_SYNONYM_CLOSENESS &&
       computeConfidence(scored) >= getMinConfidence(scored, synset));
   return isSynonym ? "synonym" : "analogy";
 }

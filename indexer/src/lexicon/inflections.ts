@@ -38,6 +38,10 @@ const IRREGULAR_FORMS: Record<WordClass, Map<string, string[]>> = {
   adv: new Map(),
 };
 
+export function isIrregularForm(word: string, pos: WordClass): boolean {
+  return IRREGULAR_LEMMAS[pos][word] !== undefined;
+}
+
 function appendS(word: string): string[] {
   if (/[^aeiou]y$/.test(word)) {
     return [`${word.slice(0, -1)}ies`];

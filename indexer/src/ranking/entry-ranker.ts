@@ -2,12 +2,10 @@ import type { LexicalGraph } from "../evidence/lexical-graph";
 import { getRegister } from "../labels/register";
 import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { ExclusionRules } from "../selection/exclusions";
-import {
-  BOLD_ROW_COUNT,
-  type SelectedCandidate,
-  selectSuggestions,
-} from "../selection/select-suggestions";
+import { BOLD_ROW_COUNT } from "../selection/bold-rows";
+import { type SelectedCandidate, selectSuggestions } from "../selection/select-suggestions";
 import { formatGloss } from "../senses/gloss";
+import { mergeLookalikeGroups } from "../senses/merge-groups";
 import { mergeSenses, type SenseCluster } from "../senses/merge-senses";
 import type { SenseGroup } from "../senses/sense-group";
 import { getUsageWeight } from "../vocabulary/entry-frequencies";
@@ -41,9 +39,10 @@ export class EntryRanker {
   }
 
   rankEntry(headword: Entry): SenseGroup[] {
-    return this.findClusters(headword)
+    const groups = this.findClusters(headword)
       .filter((cluster) => cluster.candidates.length > 0)
       .map((cluster) => this.labelCluster(headword, cluster));
+    return mergeLookalikeGroups(groups);
   }
 
   private labelCluster(headword: Entry, cluster: SenseCluster<SelectedCandidate>): SenseGroup {

@@ -39,12 +39,13 @@ export interface SensePair {
 export interface Feature<Input> {
   name: string;
   family: FeatureFamily;
-  compute: (input: Input) => number;
+  /** A boolean counts as 0 or 1. */
+  compute: (input: Input) => number | boolean;
 }
 
 /** Spreads probabilities, which span orders of magnitude, over a range that a network can use. */
 function compress(value: number): number {
-  return Math.log1p(30 * value);
+  return value === 0 ? 0 : Math.log(1 + 30 * value);
 }
 
 function createEvidenceFeature(
@@ -65,7 +66,7 @@ function createFeature<Input>(
   family: FeatureFamily,
   compute: (input: Input) => number | boolean
 ): Feature<Input> {
-  return { name, family, compute: (input) => Number(compute(input)) };
+  return { name, family, compute };
 }
 
 function computeCommonPrefixShare(first: string, second: string): number {

@@ -78,13 +78,15 @@ export class HeadwordAnalyzer {
         const topPriority = candidates[0].priority;
         const pair = { headword, candidate, rank: candidateIndex, topPriority, evidence };
         for (let index = 0; index < PAIR_FEATURES.length; index++) {
-          features[start + index] = PAIR_FEATURES[index].compute(pair);
+          features[start + index] = Number(PAIR_FEATURES[index].compute(pair));
         }
       }
       const profile = profiles[senseIndex];
       const sensePair = { profile, link: profile.links[candidateIndex] };
       for (let index = 0; index < SENSE_FEATURES.length; index++) {
-        features[start + PAIR_FEATURES.length + index] = SENSE_FEATURES[index].compute(sensePair);
+        features[start + PAIR_FEATURES.length + index] = Number(
+          SENSE_FEATURES[index].compute(sensePair)
+        );
       }
     });
     return features;

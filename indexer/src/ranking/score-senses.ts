@@ -25,14 +25,12 @@ export interface ScoredSense {
 
 const ACCEPTANCE_EXPONENT = 0.4;
 
-/** The lexicon names no sense of a plain equivalent, so the term goes to the closest ones. */
-const MIN_MARKED_CLOSENESS = 0.85;
-
 function isListedSynonym(candidate: Candidate, link: SenseLink, seed: SenseSeed): boolean {
   return (
     link.isEquivalent ||
     (link.relation === "same" && !seed.isBorrowed) ||
-    (candidate.isMarkedEquivalent && link.relativeCloseness >= MIN_MARKED_CLOSENESS)
+    // The lexicon does not say in which sense the headword is the plain equivalent.
+    (candidate.isMarkedEquivalent && link.isLikeliestSense)
   );
 }
 

@@ -11,8 +11,26 @@ import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } fro
 /** `seeds` are the senses of the group that would list the candidate. */
 export type ExclusionTest = (scored: ScoredCandidate, seeds: SenseSeed[]) => boolean;
 
-/** A reader takes "gather" or "lower" for a verb, so as nouns they need a WordNet relation. */
 const MIN_CLASS_SHARE = 0.1;
+const PERSON_CATEGORY_NUMBER = 18;
+
+/** A reader takes "gather" or "lower" for a verb, so as nouns they need more evidence. */
+function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
+  return (
+    candidate.entry.classShare < MIN_CLASS_SHARE &&
+    link.relation === null &&
+    candidate.sharedLanguageCount < 2
+  );
+}
+
+/** A role or a stereotype that WordNet files under a word for people does not stand for them. */
+function isKindOfPerson({ candidate, link }: ScoredCandidate, seeds: SenseSeed[]): boolean {
+  return (
+    seeds[0].synset.categoryNumber === PERSON_CATEGORY_NUMBER &&
+    link.relation === "hyponym" &&
+    candidate.sharedLanguageCount < 2
+  );
+}
 
 /** Recognizes the candidates that no score can make acceptable. */
 export class ExclusionRules {
@@ -44,9 +62,8 @@ export class ExclusionRules {
       }
       // These heuristics yield to a source that lists the candidate as a synonym in the sense.
       return (
-        (entry.classShare < MIN_CLASS_SHARE &&
-          scored.link.relation === null &&
-          scored.candidate.sharedLanguageCount < 2) ||
+        isInUnusualClass(scored) ||
+        isKindOfPerson(scored, seeds) ||
         truncatedVerbs.has(entry) ||
         isPartOf(entry, headword) ||
         isPartOf(headword, entry) ||

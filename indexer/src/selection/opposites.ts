@@ -1,3 +1,4 @@
+import { GLOSS_WEIGHTS } from "../evidence/gloss-links";
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { computeRowDotProduct, SparseAccumulator, visitRow } from "../evidence/sparse-matrix";
 import { getRelatedSynsets, POINTER_SYMBOLS, type Synset } from "../lexicon/wordnet";
@@ -45,7 +46,9 @@ export function areMorphologicalOpposites(first: string, second: string): boolea
  * They occur in the same contexts, yet hardly any language translates them alike.
  */
 export function isContrastingTerm(headword: Entry, { candidate, link }: ScoredCandidate): boolean {
-  const isPeer = link.relation === null || link.relation === "sibling";
+  const isPeer =
+    (link.relation === null || link.relation === "sibling") &&
+    link.glossWeight < GLOSS_WEIGHTS.genus;
   const areWidelyTranslated =
     Math.min(headword.languageCount, candidate.entry.languageCount) >= MIN_CONTRAST_LANGUAGE_COUNT;
   return (

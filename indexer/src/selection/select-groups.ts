@@ -1,30 +1,14 @@
 import type { FunctionWordSet } from "../lexicon/function-words";
 import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { addFunctionWordGroups } from "../senses/function-word-groups";
-import type { GroupTerm, SenseGroup, SenseGroups } from "../senses/sense-group";
+import type { SenseGroup, SenseGroups } from "../senses/sense-group";
 import { computeSum } from "../utils/collections";
-import { BOLD_ROW_COUNT } from "./select-suggestions";
+import { keepOutOfBold } from "./bold-rows";
 
 const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_COUNT = 12;
 /** A meaning with this share of the headword's use keeps its group however few terms it has. */
-const MAIN_MEANING_SHARE = 0.35;
-/** Keeps a demoted term's score below that of the last bold row after rounding. */
-const DEMOTION_FACTOR = 0.8;
-
-/** Moves profanities below the bold rows, or removes them if the other terms cannot fill these. */
-export function demoteProfanities(terms: GroupTerm[], offensiveTerms: OffensiveTerms): GroupTerm[] {
-  const politeTerms = terms.filter(({ term }) => !offensiveTerms.isProfanity(term));
-  if (politeTerms.length === terms.length || politeTerms.length < BOLD_ROW_COUNT) {
-    return politeTerms;
-  }
-  const maxFit = DEMOTION_FACTOR * politeTerms[BOLD_ROW_COUNT - 1].fit;
-  return terms
-    .map((term) =>
-      politeTerms.includes(term) ? term : { ...term, fit: Math.min(term.fit, maxFit) }
-    )
-    .sort((first, second) => second.fit - first.fit);
-}
+const MAIN_MEANING_SHARE = 0.25;
 
 /** Removes suggestions that have no results themselves, until every remaining one has. */
 export function removeTermsWithoutResults(
@@ -39,7 +23,9 @@ export function removeTermsWithoutResults(
       for (const group of headwordGroups) {
         const terms = group.terms.filter(({ term }) => groups.has(term));
         // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
-        group.terms = isProfane ? terms : demoteProfanities(terms, offensiveTerms);
+        group.terms = isProfane
+          ? terms
+          : keepOutOfBold(terms, ({ term }) => !offensiveTerms.isProfanity(term));
       }
       if (headwordGroups.every((group) => group.terms.length === 0)) {
         groups.delete(headword);

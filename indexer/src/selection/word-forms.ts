@@ -1,6 +1,6 @@
 import { foldTerm } from "@akin/contract";
 
-import { getInflectedForms } from "../lexicon/inflections";
+import { getInflectedForms, isIrregularForm } from "../lexicon/inflections";
 import type { Candidate } from "../ranking/candidates";
 import { memoize } from "../utils/memoize";
 import type { Entry } from "../vocabulary/vocabulary";
@@ -48,11 +48,14 @@ export function areSpellingVariants(first: Entry, second: Entry): boolean {
 
 const getEntryInflections = memoize((entry: Entry) => getInflectedForms(entry.term, entry.pos));
 
+function isInflectionOf(form: Entry, lemma: Entry): boolean {
+  const isPossible =
+    form.term.startsWith(lemma.term.slice(0, 2)) || isIrregularForm(form.term, form.pos);
+  return isPossible && getEntryInflections(lemma).includes(form.term);
+}
+
 export function areInflections(first: Entry, second: Entry): boolean {
-  return (
-    getEntryInflections(first).includes(second.term) ||
-    getEntryInflections(second).includes(first.term)
-  );
+  return isInflectionOf(first, second) || isInflectionOf(second, first);
 }
 
 /** True if the words of `part` occur in `whole`, in order and adjacent. */

@@ -37,6 +37,7 @@ function splitClauses(definition: string): string[] {
   return definition
     // A very short definition needs its aside: "sloping land (especially the slope beside water)".
     .replace(/^([^(;]{1,23}) \(((?:especially|usually) [^()]{1,50})\)/, "$1, $2")
+    .replace(/^(\w+) \(([^(),]{1,30})\)$/, "$1 $2")
     .replace(/\([^()]*\)/g, "")
     .replace(/\([^()]*\)?|\)/g, "")
     .replace(/`([^']*)'/g, "‘$1’")

@@ -1,13 +1,14 @@
+import type { Candidate } from "../ranking/candidates";
 import type { ScoredCandidate, ScoredSense } from "../ranking/score-senses";
+import { BOLD_ROW_COUNT, compareByFit } from "../selection/bold-rows";
 import { appendToList, computeSum, findMaximum } from "../utils/collections";
 import type { SenseSeed } from "./sense-seeds";
 
 /** Senses that a writer would not tell apart, as one list. */
 export interface SenseCluster<Item = ScoredCandidate> {
-  /** The most probable first. */
+  /** The first gives the cluster its gloss. */
   seeds: SenseSeed[];
   probability: number;
-  /** The best fit first. */
   candidates: Item[];
 }
 
@@ -65,8 +66,20 @@ export function clusterByAverageLinkage(similarities: number[][], weights: numbe
   return clusters;
 }
 
+/** Prefers a probable sense that resembles `leadingCandidates`, and the headword's own definition. */
+function computeAnchorScore(sense: ScoredSense, leadingCandidates: Set<Candidate>): number {
+  const affinities = sense.candidates
+    .filter(({ candidate }) => leadingCandidates.has(candidate))
+    .map(({ link }) => Math.sqrt(link.neighborAffinity));
+  return computeSum(affinities) * sense.probability ** 0.3 * (sense.seed.isBorrowed ? 0.5 : 1);
+}
+
 /** A candidate keeps its best sense's values, discounted where that sense is the cluster's minor one. */
 function combineSenses(senses: ScoredSense[]): SenseCluster {
+  if (senses.length === 1) {
+    const [{ seed, probability, candidates }] = senses;
+    return { seeds: [seed], probability, candidates };
+  }
   senses.sort((first, second) => second.probability - first.probability);
   const probability = computeSum(senses.map((sense) => sense.probability));
   const versions = new Map<number, { scored: ScoredCandidate; share: number }[]>();
@@ -82,15 +95,24 @@ function combineSenses(senses: ScoredSense[]): SenseCluster {
     const best = findMaximum(list, ({ scored, share }) => scored.fit * share ** 0.25)!;
     const meanFit = computeSum(list.map(({ scored, share }) => scored.fit * share));
     return {
-      ...best.scored,
+      candidate: best.scored.candidate,
+      link: best.scored.link,
+      acceptance: best.scored.acceptance,
       isListed: list.some(({ scored }) => scored.isListed),
       fit: (meanFit + best.scored.fit * best.share ** 0.25) / 2,
     };
   });
+  const leadingCandidates = new Set(
+    candidates
+      .sort(compareByFit)
+      .slice(0, BOLD_ROW_COUNT)
+      .map(({ candidate }) => candidate)
+  );
+  const anchor = findMaximum(senses, (sense) => computeAnchorScore(sense, leadingCandidates))!;
   return {
-    seeds: senses.map((sense) => sense.seed),
+    seeds: [anchor, ...senses.filter((sense) => sense !== anchor)].map((sense) => sense.seed),
     probability,
-    candidates: candidates.sort((first, second) => second.fit - first.fit),
+    candidates,
   };
 }
 

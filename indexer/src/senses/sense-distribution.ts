@@ -29,13 +29,18 @@ function assignShares(profiles: SenseProfile[], candidateCount: number): void {
   for (let index = 0; index < candidateCount; index++) {
     let totalWeight = 0;
     let bestCloseness = 0;
+    let likeliestLink = profiles[0].links[index];
     profiles.forEach(({ links }, senseIndex) => {
       const closeness = computeCloseness(links[index]);
       links[index].relativeCloseness = closeness;
       links[index].share = priors[senseIndex] * closeness * closeness * closeness;
       totalWeight += links[index].share;
+      if (links[index].share > likeliestLink.share) {
+        likeliestLink = links[index];
+      }
       bestCloseness = Math.max(bestCloseness, closeness);
     });
+    likeliestLink.isLikeliestSense = true;
     for (const { links } of profiles) {
       links[index].share /= totalWeight;
       links[index].relativeCloseness /= bestCloseness;
@@ -106,6 +111,9 @@ export function distributeOverSenses(
   dictionaryWords: PivotGraph,
   headwordId: number
 ): void {
+  if (profiles.length === 0) {
+    return;
+  }
   assignShares(profiles, candidates.length);
   assignProbabilities(profiles, candidates);
   assignPivotScores(profiles, candidateIndexes, dictionaryWords, headwordId);

@@ -33,6 +33,8 @@ export interface SenseLink {
   vectorAffinity: number;
   /** P(sense | candidate), among the headword's senses. */
   share: number;
+  /** True for the sense with the highest `share`. */
+  isLikeliestSense: boolean;
   /** The link's closeness, relative to that of the candidate's closest sense: from 0 to 1. */
   relativeCloseness: number;
   /** P(candidate | headword in this sense), through the dictionary pivots of this sense. */
@@ -61,6 +63,7 @@ function createLink(): SenseLink {
     neighborAffinity: 0,
     vectorAffinity: 0,
     share: 0,
+    isLikeliestSense: false,
     relativeCloseness: 0,
     pivotScore: 0,
   };

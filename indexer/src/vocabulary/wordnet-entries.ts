@@ -2,7 +2,7 @@ import { getQueryError } from "@akin/contract";
 
 import { convertToAmerican } from "../lexicon/american-spelling";
 import { convertToZipf, getFrequency, type WordFrequencies } from "../lexicon/frequencies";
-import { isListedWord } from "../lexicon/word-list";
+import { getWordListSize, isListedWord } from "../lexicon/word-list";
 import {
   POINTER_SYMBOLS,
   WORD_CLASSES,
@@ -14,6 +14,8 @@ import type { Vocabulary } from "./vocabulary";
 
 /** Capitalized words such as "Christmas" are kept from this Zipf frequency up. */
 const MIN_CAPITALIZED_ZIPF = 3.3;
+/** A rarer word of up to three letters reads as an abbreviation. */
+const MAX_SHORT_WORD_LIST_SIZE = 55;
 const ROMAN_NUMERAL = /^(?:l|xl|xc)?[xvi]*$/;
 
 function isName({ synset }: WordSense): boolean {
@@ -21,7 +23,8 @@ function isName({ synset }: WordSense): boolean {
 }
 
 function isAbbreviation(lemma: string): boolean {
-  const isUnlistedShortWord = lemma.length <= 3 && !isListedWord(lemma);
+  const isUnlistedShortWord =
+    lemma.length <= 3 && (getWordListSize(lemma) ?? Infinity) > MAX_SHORT_WORD_LIST_SIZE;
   const lacksVowels = !/[aeiouy]/.test(lemma);
   return lemma.length === 1 || isUnlistedShortWord || lacksVowels || ROMAN_NUMERAL.test(lemma);
 }
