@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
+import type { ScrollPosition } from "../utils/scrollPosition";
 import type { ListOptions } from "../utils/suggestionSections";
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -8,7 +9,7 @@ interface ScreenState {
   /** By navigation entry id, for Forward. */
   listOptions: Map<string, ListOptions>;
   /** By navigation entry id, for Forward. */
-  scrollOffsets: Map<string, number>;
+  scrollPositions: Map<string, ScrollPosition>;
   /** Unsubmitted text by form key, for a sheet that the user swiped away. */
   drafts: Map<string, string>;
 }
@@ -18,7 +19,7 @@ const ScreenStateContext = createContext<ScreenState | null>(null);
 export function ScreenStateProvider({ children }: PropsWithChildren): ReactElement {
   const [screenState] = useState<ScreenState>(() => ({
     listOptions: new Map(),
-    scrollOffsets: new Map(),
+    scrollPositions: new Map(),
     drafts: new Map(),
   }));
   return <ScreenStateContext value={screenState}>{children}</ScreenStateContext>;

@@ -5,6 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { MIN_TOUCH_TARGET } from "../constants/layout";
 import { useScreenState } from "../contexts/ScreenStateContext";
 import type { ResultItem } from "../utils/resultItems";
+import { getInitialScrollProps } from "../utils/scrollPosition";
 
 // The scroll offset at which the query has left the viewport.
 const COLLAPSE_OFFSET = 44;
@@ -13,6 +14,7 @@ const COVERED_ITEM_COUNT = 2;
 
 interface ResultsScrollOptions {
   entryId: string;
+  items: readonly ResultItem[];
   listRef: RefObject<LegendListRef | null>;
   onHeaderCollapsedChange: (isCollapsed: boolean) => void;
 }
@@ -22,19 +24,26 @@ interface ResultsScroll {
   scrollToSection: (sectionIndex: number) => void;
   scrollProps: Pick<
     LegendListProps<ResultItem>,
-    "initialScrollOffset" | "onScroll" | "onUserScroll" | "onFirstVisibleItemChanged"
+    | "initialScrollIndex"
+    | "initialScrollOffset"
+    | "onScroll"
+    | "onUserScroll"
+    | "onFirstVisibleItemChanged"
   >;
 }
 
-/** Restores and records the scroll offset of `entryId`, and tracks the section in view. */
+/** Restores and records the scroll position of `entryId`, and tracks the section in view. */
 export function useResultsScroll({
   entryId,
+  items,
   listRef,
   onHeaderCollapsedChange,
 }: ResultsScrollOptions): ResultsScroll {
-  const { scrollOffsets } = useScreenState();
+  const { scrollPositions } = useScreenState();
   const isMotionReduced = useReducedMotion();
-  const [initialScrollOffset] = useState(() => scrollOffsets.get(entryId));
+  const [initialScrollProps] = useState(() =>
+    getInitialScrollProps(scrollPositions.get(entryId), items)
+  );
   const [activeSectionIndex, setActiveSectionIndex] = useState(0);
   // A tapped tab stays active until the user scrolls: the last section may not reach the top.
   const isSelectionLockedRef = useRef(false);
@@ -60,9 +69,12 @@ export function useResultsScroll({
     activeSectionIndex,
     scrollToSection,
     scrollProps: {
-      initialScrollOffset,
+      ...initialScrollProps,
       onScroll: ({ nativeEvent }) => {
-        scrollOffsets.set(entryId, nativeEvent.contentOffset.y);
+        scrollPositions.set(entryId, {
+          contentOffset: nativeEvent.contentOffset.y,
+          anchor: listRef.current?.anchorVisibleContent({ hold: false }),
+        });
         onHeaderCollapsedChange(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
       },
       onUserScroll: () => {

@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactElement {
       <StateMessage
         icon="compass"
         title="This page doesn't exist"
-        description="The link may be incomplete or out of date."
+        description="The link may be incomplete."
       >
         <PrimaryButton label="Go to Search" onPress={() => router.dismissTo("/")} />
       </StateMessage>

@@ -63,6 +63,7 @@ export function ResultsList({
   const isEmpty = sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
   const { activeSectionIndex, scrollToSection, scrollProps } = useResultsScroll({
     entryId: entry.id,
+    items,
     listRef,
     onHeaderCollapsedChange,
   });

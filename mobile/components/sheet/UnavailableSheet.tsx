@@ -9,7 +9,7 @@ export function UnavailableSheet(): ReactElement {
   return (
     <Sheet>
       <SheetHeader title="Nothing to show" />
-      <Notice icon="compass" message="The link may be incomplete or out of date." />
+      <Notice icon="compass" message="The link may be incomplete." />
     </Sheet>
   );
 }
