@@ -53,7 +53,7 @@ export interface SenseProfile {
 const MAX_HYPONYM_WEIGHT = 1.5;
 const MIN_TERM_WEIGHT = 0.04;
 
-function createLink(): SenseLink {
+export function createLink(): SenseLink {
   return {
     relation: null,
     relatedSynsetId: -1,

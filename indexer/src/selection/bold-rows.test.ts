@@ -1,0 +1,18 @@
+import { expect, test } from "vitest";
+
+import { buildGroup } from "../testing/builders";
+import { keepOutOfBold } from "./bold-rows";
+
+function demote(terms) {
+  return keepOutOfBold(buildGroup("", terms).terms, ({ term }) => term !== "x").map(
+    ({ term }) => term
+  );
+}
+
+test("an ineligible row moves below the fifth row", () => {
+  expect(demote(["x", "a", "b", "c", "d", "e", "f"])).toEqual(["a", "b", "c", "d", "e", "x", "f"]);
+});
+
+test("an ineligible row leaves a list that has no rows below the bold ones", () => {
+  expect(demote(["x", "a", "b"])).toEqual(["a", "b"]);
+});
