@@ -63,8 +63,7 @@ function areAdjacentKeys(first: string, second: string): boolean {
   );
 }
 
-/** Returns the cost of typing the character `typed` in place of `intended`. */
-export function getSubstitutionCost(typed: string, intended: string): number {
+function computeSubstitutionCost(typed: string, intended: string): number {
   if (typed === intended) {
     return 0;
   }
@@ -77,6 +76,22 @@ export function getSubstitutionCost(typed: string, intended: string): number {
   return areAdjacentKeys(typed, intended)
     ? EDIT_COSTS.adjacentKeySubstitution
     : EDIT_COSTS.otherSubstitution;
+}
+
+const ASCII_CODE_COUNT = 128;
+/** By the code of the typed character, then by that of the intended one. */
+const ASCII_SUBSTITUTION_COSTS = Array.from({ length: ASCII_CODE_COUNT }, (_, typedCode) =>
+  Float64Array.from({ length: ASCII_CODE_COUNT }, (_, intendedCode) =>
+    computeSubstitutionCost(String.fromCharCode(typedCode), String.fromCharCode(intendedCode))
+  )
+);
+
+/** Returns the cost of typing the character `typedCode` in place of `intendedCode`. */
+export function getSubstitutionCost(typedCode: number, intendedCode: number): number {
+  if (typedCode < ASCII_CODE_COUNT && intendedCode < ASCII_CODE_COUNT) {
+    return ASCII_SUBSTITUTION_COSTS[typedCode][intendedCode];
+  }
+  return typedCode === intendedCode ? 0 : EDIT_COSTS.otherSubstitution;
 }
 
 /** Returns the cost of leaving out `intended`, which follows `previous` in the term. */

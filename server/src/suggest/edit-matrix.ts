@@ -3,7 +3,7 @@ import { EDIT_COSTS, getInsertionCost, getOmissionCost, getSubstitutionCost } fr
 /** What it costs to get one character of a term wrong. */
 interface CharacterCosts {
   /** By query column. */
-  substitutions: Float64Array;
+  substitutions: number[];
   omission: number;
   /** Applies where the character repeats the previous one. */
   repeatedOmission: number;
@@ -18,20 +18,20 @@ interface CharacterCosts {
  */
 export class EditMatrix {
   /** 1-based, like the columns. */
-  private readonly queryCodes: Uint16Array;
-  private readonly insertionCosts: Float64Array;
-  private readonly rows: Float64Array[];
+  private readonly queryCodes: number[];
+  private readonly insertionCosts: number[];
+  private readonly rows: number[][];
   private readonly characterCosts: (CharacterCosts | undefined)[] = [];
   /** By depth. */
   private readonly termCodes = [0];
 
   constructor(query: string) {
     const padded = `\0${query}`;
-    this.queryCodes = new Uint16Array(padded.length).map((_, column) => padded.charCodeAt(column));
-    this.insertionCosts = new Float64Array(padded.length).map((_, column) =>
+    this.queryCodes = padded.split("").map((character) => character.charCodeAt(0));
+    this.insertionCosts = this.queryCodes.map((_, column) =>
       column === 0 ? 0 : getInsertionCost(padded[column], padded[column - 1])
     );
-    const firstRow = new Float64Array(padded.length);
+    const firstRow = [...this.insertionCosts];
     for (let column = 1; column < firstRow.length; column++) {
       firstRow[column] =
         firstRow[column - 1] +
@@ -47,7 +47,7 @@ export class EditMatrix {
    */
   fillRow(depth: number, code: number): number {
     const { queryCodes, insertionCosts, rows, termCodes } = this;
-    const row = (rows[depth] ??= new Float64Array(queryCodes.length));
+    const row = (rows[depth] ??= [...rows[0]]);
     const previousRow = rows[depth - 1];
     const previousCode = termCodes[depth - 1];
     const firstLetterCost = depth === 1 ? EDIT_COSTS.firstLetter : 0;
@@ -104,13 +104,12 @@ export class EditMatrix {
   }
 
   private getCharacterCosts(code: number): CharacterCosts {
-    return (this.characterCosts[code] ??= this.computeCharacterCosts(String.fromCharCode(code)));
+    return (this.characterCosts[code] ??= this.computeCharacterCosts(code));
   }
 
-  private computeCharacterCosts(character: string): CharacterCosts {
-    const substitutions = Float64Array.from(this.queryCodes, (typedCode) =>
-      getSubstitutionCost(String.fromCharCode(typedCode), character)
-    );
+  private computeCharacterCosts(code: number): CharacterCosts {
+    const character = String.fromCharCode(code);
+    const substitutions = this.queryCodes.map((typedCode) => getSubstitutionCost(typedCode, code));
     return {
       substitutions,
       minSubstitution: Math.min(...substitutions),

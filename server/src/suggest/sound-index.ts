@@ -1,7 +1,7 @@
 import { doubleMetaphone } from "double-metaphone";
 
-import type { ScoredForm } from "./edit-search";
 import { EditMatrix } from "./edit-matrix";
+import type { ScoredForm } from "./scored-form";
 import { getSearchKey, type SuggestTerm } from "./term-trie";
 
 /** Spelling by ear is one decision with many edits, so it has a fixed cost and cheaper edits. */

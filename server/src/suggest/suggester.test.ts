@@ -91,6 +91,9 @@ describe("corrections", () => {
     ["a wrong suffix", "humbleful", "humble"],
     ["a word spelled by ear", "fizix", "physics"],
     ["a needless space", "ice berg", "iceberg"],
+    ["an adjacent key in the first letter", "gappy", "happy"],
+    ["a missing first letter", "nowledge", "knowledge"],
+    ["a long phrase", "let the cat out off teh bag", "let the cat out of the bag"],
   ])("repair %s", (_, query, form) => {
     expect(suggestTerms(query, { [form]: 3 })).toEqual([form]);
   });

@@ -2,7 +2,8 @@ import { COMPLETION_LIMIT } from "@akin/contract";
 
 import { findCompletions } from "./completions";
 import { SEPARATORS } from "./edit-costs";
-import { findNearTerms, SCORE_MARGIN, type ScoredForm } from "./edit-search";
+import { findNearTerms } from "./edit-search";
+import { getMinScore, type ScoredForm, sortByScore } from "./scored-form";
 import { buildSoundIndex, findSoundAlikes, type SoundIndex } from "./sound-index";
 import {
   buildTermTrie,
@@ -18,9 +19,10 @@ export type { SuggestTerm };
 // Costs and margins are in Zipf units, like the edit costs.
 /** The cost limit grows with the query, from about one error to about four. */
 const COST_LIMIT_PER_CHARACTER = 1.3;
-const MAX_COST_LIMIT = 8;
+const MAX_COST_LIMIT = 7;
 /** The limit is lower for a query that starts a term, as it may need no correction. */
 const PREFIX_COST_LIMIT_PER_CHARACTER = 0.9;
+const MAX_PREFIX_COST_LIMIT = 3;
 /** A correction that scores this far below the best completion is left out. */
 const COMPLETION_MARGIN = 1.5;
 /** A shorter query is the start of a word rather than a misspelling, if any word starts with it. */
@@ -35,10 +37,6 @@ function scoreByFrequency({ form, zipfFrequency }: SuggestTerm): ScoredForm {
   return { form, score: zipfFrequency };
 }
 
-function sortByScore(forms: ScoredForm[]): ScoredForm[] {
-  return forms.toSorted((first, second) => second.score - first.score);
-}
-
 /** Returns the suggestions for `query`, or none unless it is a term or the start of one. */
 function completePrefix(trie: TermTrie, query: string): ScoredForm[] {
   const key = getSearchKey(query);
@@ -50,7 +48,7 @@ function completePrefix(trie: TermTrie, query: string): ScoredForm[] {
   if (exactMatches.length + completions.length === 0) {
     return [];
   }
-  const costLimit = Math.min(MAX_COST_LIMIT, PREFIX_COST_LIMIT_PER_CHARACTER * key.length);
+  const costLimit = Math.min(MAX_PREFIX_COST_LIMIT, PREFIX_COST_LIMIT_PER_CHARACTER * key.length);
   const minCorrectionScore = Math.max(
     ...exactMatches.map(({ score }) => score),
     ...completions.map(({ score }) => score - COMPLETION_MARGIN)
@@ -75,12 +73,11 @@ function correctSpelling(trie: TermTrie, soundIndex: SoundIndex, query: string):
     ...getNodeTerms(trie, node),
     ...findCompletions(trie, node),
   ]);
-  const candidates = sortByScore([
-    ...unseparated.map(scoreByFrequency),
-    ...findNearTerms(trie, key, costLimit, -Infinity),
-    ...findSoundAlikes(soundIndex, key),
-  ]);
-  return candidates.filter(({ score }) => score >= candidates[0].score - SCORE_MARGIN);
+  const candidates = [...unseparated.map(scoreByFrequency), ...findSoundAlikes(soundIndex, key)];
+  // The slowest search comes last, as the candidates so far bound it.
+  candidates.push(...findNearTerms(trie, key, costLimit, getMinScore(candidates)));
+  const minScore = getMinScore(candidates);
+  return sortByScore(candidates).filter(({ score }) => score >= minScore);
 }
 
 export function createSuggester(terms: SuggestTerm[]): Suggester {

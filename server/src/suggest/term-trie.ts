@@ -1,5 +1,7 @@
 import { removeDiacritics } from "@akin/contract";
 
+import { getLetterMask } from "./letter-mask";
+
 export interface SuggestTerm {
   form: string;
   /** log10 of the form's occurrences per billion words. */
@@ -9,21 +11,28 @@ export interface SuggestTerm {
 }
 
 /**
- * A character trie in flat arrays. Nodes are numbered in preorder from the root, 0, so the
- * descendants of a node are the nodes from `node + 1` up to `subtreeEnds[node]`, and the terms of a
- * subtree are consecutive in `terms`.
+ * A character trie in flat arrays, indexed by node. Nodes are numbered breadth-first from the root,
+ * so the children of a node are adjacent in memory.
  */
 export interface TermTrie {
   /** Sorted by search key. */
   terms: SuggestTerm[];
-  /** By node: the UTF-16 code unit on the edge from its parent. */
+  /** The UTF-16 code unit on the edge from the parent. */
   characters: Uint16Array;
-  subtreeEnds: Int32Array;
-  /** By node: the index of the first term in its subtree. One extra entry ends the last node. */
+  /** The children of `node` run from `childStarts[node]` up to `childStarts[node + 1]`. */
+  childStarts: Int32Array;
+  /** The range of `terms` whose search key ends at the node. */
   termStarts: Int32Array;
-  /** By node: the highest Zipf frequency in its subtree. */
+  termEnds: Int32Array;
+  /** The highest Zipf frequency in the subtree. */
   maxFrequencies: Float32Array;
+  /** The letters of the node and its descendants. */
+  letterMasks: Int32Array;
+  /** The length of the longest search key in the subtree. */
+  maxKeyLengths: Uint16Array;
 }
+
+export const ROOT_NODE = 0;
 
 const PLAIN_KEY = /^[a-z ']*$/;
 
@@ -40,44 +49,61 @@ function countSharedCharacters(first: string, second: string): number {
   return count;
 }
 
+function countNodes(sortedKeys: string[]): number {
+  return sortedKeys.reduce(
+    (sum, key, index) => sum + key.length - countSharedCharacters(key, sortedKeys[index - 1] ?? ""),
+    1
+  );
+}
+
 export function buildTermTrie(terms: SuggestTerm[]): TermTrie {
   const entries = terms
     .map((term) => ({ term, key: getSearchKey(term.form) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key));
-  const sharedCounts = entries.map(({ key }, index) =>
-    countSharedCharacters(key, entries[index - 1]?.key ?? "")
-  );
-  const nodeCount = entries.reduce(
-    (sum, { key }, index) => sum + key.length - sharedCounts[index],
-    1
-  );
+  const nodeCount = countNodes(entries.map(({ key }) => key));
   const trie: TermTrie = {
     terms: entries.map(({ term }) => term),
     characters: new Uint16Array(nodeCount),
-    subtreeEnds: new Int32Array(nodeCount).fill(1),
-    termStarts: new Int32Array(nodeCount + 1),
+    childStarts: new Int32Array(nodeCount + 1).fill(nodeCount),
+    termStarts: new Int32Array(nodeCount),
+    termEnds: new Int32Array(nodeCount),
     maxFrequencies: new Float32Array(nodeCount),
+    letterMasks: new Int32Array(nodeCount),
+    maxKeyLengths: new Uint16Array(nodeCount),
   };
-  const path = [0];
-  let nextNode = 1;
-  entries.forEach(({ term, key }, termIndex) => {
-    path.length = sharedCounts[termIndex] + 1;
-    while (path.length <= key.length) {
-      trie.characters[nextNode] = key.charCodeAt(path.length - 1);
-      trie.termStarts[nextNode] = termIndex;
-      path.push(nextNode++);
-    }
-    for (const node of path) {
-      trie.subtreeEnds[node] = nextNode;
+  const depths = new Uint16Array(nodeCount);
+  const subtreeTermEnds = new Int32Array(nodeCount).fill(entries.length);
+  let lastNode = ROOT_NODE;
+
+  // Each node distributes the terms of its subtree among itself and its new children.
+  for (let node = ROOT_NODE; node < nodeCount; node++) {
+    const depth = depths[node];
+    trie.childStarts[node] = lastNode + 1;
+    trie.termEnds[node] = trie.termStarts[node];
+    for (let index = trie.termStarts[node]; index < subtreeTermEnds[node]; index++) {
+      const { term, key } = entries[index];
       trie.maxFrequencies[node] = Math.max(trie.maxFrequencies[node], term.zipfFrequency);
+      trie.maxKeyLengths[node] = Math.max(trie.maxKeyLengths[node], key.length);
+      trie.letterMasks[node] |= getLetterMask(key, Math.max(0, depth - 1));
+      if (key.length === depth) {
+        trie.termEnds[node] = index + 1;
+        continue;
+      }
+      const code = key.charCodeAt(depth);
+      if (lastNode < trie.childStarts[node] || trie.characters[lastNode] !== code) {
+        lastNode++;
+        trie.characters[lastNode] = code;
+        trie.termStarts[lastNode] = index;
+        depths[lastNode] = depth + 1;
+      }
+      subtreeTermEnds[lastNode] = index + 1;
     }
-  });
-  trie.termStarts[nodeCount] = entries.length;
+  }
   return trie;
 }
 
-function findChild(trie: TermTrie, parent: number, character: string): number | null {
-  for (let node = parent + 1; node < trie.subtreeEnds[parent]; node = trie.subtreeEnds[node]) {
+export function findChild(trie: TermTrie, parent: number, character: string): number | null {
+  for (let node = trie.childStarts[parent]; node < trie.childStarts[parent + 1]; node++) {
     if (trie.characters[node] === character.charCodeAt(0)) {
       return node;
     }
@@ -86,21 +112,32 @@ function findChild(trie: TermTrie, parent: number, character: string): number | 
 }
 
 /**
- * Returns the nodes that `key` leads to. The path may also pass over one of `skippedCharacters`
- * between any two characters of `key`.
+ * Returns the nodes that `key` leads to from `startNode`. The path may also pass over one of
+ * `skippedCharacters` before any character of `key`.
  */
-export function findNodes(trie: TermTrie, key: string, skippedCharacters = ""): number[] {
-  let nodes = [0];
-  for (const character of key.split("")) {
-    const skippedNodes = nodes.flatMap((node) =>
-      skippedCharacters.split("").flatMap((skipped) => findChild(trie, node, skipped) ?? [])
-    );
-    nodes = [...nodes, ...skippedNodes].flatMap((node) => findChild(trie, node, character) ?? []);
+export function findNodes(
+  trie: TermTrie,
+  key: string,
+  skippedCharacters = "",
+  startNode = ROOT_NODE
+): number[] {
+  if (key === "") {
+    return [startNode];
+  }
+  const nodes: number[] = [];
+  const skippedNodes = skippedCharacters
+    .split("")
+    .map((skipped) => findChild(trie, startNode, skipped));
+  for (const parent of [startNode, ...skippedNodes]) {
+    const child = parent === null ? null : findChild(trie, parent, key[0]);
+    if (child !== null) {
+      nodes.push(...findNodes(trie, key.slice(1), skippedCharacters, child));
+    }
   }
   return nodes;
 }
 
 /** Returns the terms whose search key ends at `node`. */
 export function getNodeTerms(trie: TermTrie, node: number): SuggestTerm[] {
-  return trie.terms.slice(trie.termStarts[node], trie.termStarts[node + 1]);
+  return trie.terms.slice(trie.termStarts[node], trie.termEnds[node]);
 }
