@@ -11,6 +11,7 @@ import {
 } from "./correction";
 import { type CorrectionOverlay, correctSenses } from "./correction-overlay";
 import { findActiveCorrections } from "./correction-repository";
+import { hideEmptiedTerms } from "./hide-emptied-terms";
 
 export interface CorrectionAudit {
   corrections: AuditedCorrection[];
@@ -56,12 +57,17 @@ export async function applyToOverlay(
 
 /** Replays the active corrections on the loaded index: gives the status of each and their effect. */
 export async function auditActiveCorrections(database: Queryable): Promise<CorrectionAudit> {
-  const overlay: CorrectionOverlay = { correctedSensesById: new Map(), blockedTerms: new Set() };
+  const overlay: CorrectionOverlay = {
+    correctedSensesById: new Map(),
+    blockedTerms: new Set(),
+    emptiedTerms: new Set(),
+  };
   const corrections: AuditedCorrection[] = [];
   for (const correction of await findActiveCorrections(database)) {
     const status = await applyToOverlay(database, overlay, correction.change);
     corrections.push({ ...correction, status });
   }
+  await hideEmptiedTerms(database, overlay);
   const inapplicableCorrections = corrections.filter(({ status }) => status !== "applied");
   return { corrections, inapplicableCorrections, overlay };
 }

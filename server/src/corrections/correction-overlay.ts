@@ -5,13 +5,18 @@ export interface CorrectionOverlay {
   correctedSensesById: Map<string, SenseRecord>;
   /** Normalized. */
   blockedTerms: Set<string>;
+  /** The normalized terms that lost all their suggestions. They are hidden like blocked terms. */
+  emptiedTerms: Set<string>;
+}
+
+function isHiddenTerm(term: string, overlay: CorrectionOverlay): boolean {
+  const lowercaseTerm = term.toLowerCase();
+  return overlay.blockedTerms.has(lowercaseTerm) || overlay.emptiedTerms.has(lowercaseTerm);
 }
 
 export function correctSense(sense: SenseRecord, overlay: CorrectionOverlay): SenseRecord {
   const correctedSense = overlay.correctedSensesById.get(sense.id) ?? sense;
-  const suggestions = correctedSense.suggestions.filter(
-    ([term]) => !overlay.blockedTerms.has(term.toLowerCase())
-  );
+  const suggestions = correctedSense.suggestions.filter(([term]) => !isHiddenTerm(term, overlay));
   return { ...correctedSense, suggestions };
 }
 

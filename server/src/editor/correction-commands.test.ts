@@ -102,6 +102,35 @@ describe("block", () => {
   });
 });
 
+describe("a term that is left without results", () => {
+  test("by remove is no longer suggested", async () => {
+    await edit("remove", "evade-1", "avoid");
+    expect(await getServedTerms("dodge")).toEqual({ "dodge-1": ["avoid"] });
+  });
+
+  test("by block is no longer suggested", async () => {
+    await edit("block", "avoid");
+    expect((await getServedTerms("avoid"))["avoid-1"]).not.toContain("evade");
+  });
+
+  test("by another such term is no longer suggested", async () => {
+    // "evade" lists only "avoid", and "dodge" lists only those two.
+    await edit("block", "avoid");
+    expect((await getServedTerms("avoid"))["avoid-2"]).toEqual(["prevent"]);
+  });
+
+  test("is no longer completed", async () => {
+    await edit("remove", "evade-1", "avoid");
+    expect(await getServedBody("/suggest?q=evad")).not.toContain("evade");
+  });
+
+  test("is suggested again once it has a suggestion", async () => {
+    await edit("remove", "evade-1", "avoid");
+    await edit("add", "evade-1", "dodge");
+    expect(await getServedTerms("dodge")).toEqual({ "dodge-1": ["avoid", "evade"] });
+  });
+});
+
 describe("a running server", () => {
   test("applies a correction to a cached lookup", async () => {
     const app = await createTestApp(databaseUrl);

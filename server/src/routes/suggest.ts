@@ -6,9 +6,9 @@ const schema = { querystring: termQuerystringSchema, response: { 200: suggestRes
 
 export const suggestRoute: RoutePlugin = async (app, { snapshotStore }) => {
   app.get("/suggest", { schema }, async (request) => {
-    const { suggester, blockedForms } = await snapshotStore.getSnapshot();
+    const { suggester, hiddenForms } = await snapshotStore.getSnapshot();
     return suggester
       .suggestTerms(normalizeQuery(request.query.q))
-      .filter((form) => !blockedForms.has(form));
+      .filter((form) => !hiddenForms.has(form));
   });
 };

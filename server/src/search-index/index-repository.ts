@@ -94,6 +94,37 @@ export async function findFormsOfHeadwords(
   return rows.map((row) => row.form);
 }
 
+/** Returns the senses whose best suggestion is in `lowercaseTerms`. Scans the whole table. */
+export async function findSensesByFirstSuggestion(
+  database: Queryable,
+  lowercaseTerms: string[]
+): Promise<SenseRecord[]> {
+  if (lowercaseTerms.length === 0) {
+    return [];
+  }
+  // The term is the first string of the JSON text. Parsing each row takes several times as long.
+  return database.query(
+    `SELECT id, headword, pos, gloss, suggestions FROM search_index.senses
+     WHERE lower(split_part(suggestions::text, '"', 2)) = ANY($1)`,
+    [lowercaseTerms]
+  );
+}
+
+/** Returns the forms that have senses, all of which are in `senseIds`. Scans the whole table. */
+export async function findFormsWithOnlySenses(
+  database: Queryable,
+  senseIds: string[]
+): Promise<string[]> {
+  if (senseIds.length === 0) {
+    return [];
+  }
+  const rows = await database.query<{ form: string }>(
+    "SELECT form FROM search_index.forms WHERE sense_ids[1] = ANY($1) AND sense_ids <@ $1",
+    [senseIds]
+  );
+  return rows.map((row) => row.form);
+}
+
 /** Reads in pages, so that no statement approaches the statement timeout. */
 export async function findSuggestTerms(database: Queryable): Promise<SuggestTerm[]> {
   const terms: SuggestTerm[] = [];

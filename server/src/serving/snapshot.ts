@@ -17,8 +17,8 @@ export interface Snapshot {
   correctionRevision: string;
   suggester: Suggester;
   overlay: CorrectionOverlay;
-  /** The blocked terms and their inflections. */
-  blockedForms: Set<string>;
+  /** The forms that /suggest leaves out: blocked terms, their inflections, and emptied terms. */
+  hiddenForms: Set<string>;
   lookupCache: ResponseCache;
   /** The corrections that do not apply to this index. */
   inapplicableCorrectionIds: number[];
@@ -49,7 +49,7 @@ export async function updateSnapshot(database: Queryable, previous?: Snapshot): 
     correctionRevision,
     suggester: isSameIndex ? previous.suggester : createSuggester(await findSuggestTerms(database)),
     overlay,
-    blockedForms: new Set([...overlay.blockedTerms, ...blockedInflections]),
+    hiddenForms: new Set([...overlay.blockedTerms, ...blockedInflections, ...overlay.emptiedTerms]),
     lookupCache: createResponseCache(),
     inapplicableCorrectionIds: inapplicableCorrections.map(({ id }) => id),
   };
