@@ -6,7 +6,7 @@ import { type ReactElement, useState } from "react";
 import { previewDialogs } from "./PreviewDialog";
 import { PREVIEW_ROUTES } from "./previewRoutes";
 
-/** The app with stand-ins for what a browser lacks: native tabs, form sheets and alerts. */
+/** The app with substitutes for what a browser lacks: native tabs, form sheets and alerts. */
 export function PreviewApp({ services }: { services: Services }): ReactElement {
   const [previewServices] = useState(() => ({ ...services, dialogs: previewDialogs }));
   return <App services={previewServices} routes={PREVIEW_ROUTES} />;

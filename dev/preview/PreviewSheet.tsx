@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Backdrop } from "./Backdrop";
 
-/** Stands in for a native form sheet. preview.css animates it. */
+/** Replaces a native form sheet. preview.css animates it. */
 export function PreviewSheet({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.container}>

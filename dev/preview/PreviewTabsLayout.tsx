@@ -49,7 +49,7 @@ function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
   );
 }
 
-/** Stands in for the native tabs. As on iOS, the bar floats and is part of the safe area. */
+/** Replaces the native tabs. As on iOS, the bar floats and is part of the safe area. */
 export function PreviewTabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   return (

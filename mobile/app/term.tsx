@@ -7,5 +7,9 @@ import { termParamsSchema } from "../utils/routeParams";
 
 export default function TermRoute(): ReactElement {
   const params = termParamsSchema.safeParse(useLocalSearchParams()).data;
-  return params === undefined ? <NotFoundScreen /> : <TermDetailScreen {...params} />;
+  if (params === undefined) {
+    return <NotFoundScreen />;
+  }
+  // A deep link replaces the parameters of a Term detail screen that is already on top.
+  return <TermDetailScreen key={`${params.term}:${params.tab}`} {...params} />;
 }

@@ -1,5 +1,6 @@
 import { router, useNavigation } from "expo-router";
-import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
+import { createContext, useState } from "react";
+import type { Dispatch, PropsWithChildren, ReactElement, SetStateAction } from "react";
 
 import {
   appendEntry,
@@ -10,7 +11,8 @@ import {
 import { useServices } from "./ServicesContext";
 import { useRequiredContext } from "./useRequiredContext";
 
-type EntriesState = [readonly NavigationEntry[], (entries: readonly NavigationEntry[]) => void];
+type Entries = readonly NavigationEntry[];
+type EntriesState = [Entries, Dispatch<SetStateAction<Entries>>];
 
 export interface NavigationHistory extends NavigationPosition {
   /** Looks up `text` as the next entry. */
@@ -26,7 +28,7 @@ const NavigationHistoryContext = createContext<EntriesState | null>(null);
  * gesture steps through them. This list also keeps the entries that were popped, for Forward.
  */
 export function NavigationHistoryProvider({ children }: PropsWithChildren): ReactElement {
-  const [entries, setEntries] = useState<readonly NavigationEntry[]>([]);
+  const [entries, setEntries] = useState<Entries>([]);
   return (
     <NavigationHistoryContext value={[entries, setEntries]}>{children}</NavigationHistoryContext>
   );
@@ -73,7 +75,8 @@ export function useNavigationHistory(entry: NavigationEntry): NavigationHistory 
       return;
     }
     const nextEntry = { id: createId(), text };
-    setEntries(appendEntry(position, nextEntry));
+    // An updater keeps this function independent of `entries`, so a lookup renders no row again.
+    setEntries((currentEntries) => appendEntry(getPosition(currentEntries, entry), nextEntry));
     pushResultsScreen(nextEntry);
   }
 

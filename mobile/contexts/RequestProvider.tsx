@@ -7,13 +7,13 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // The network state is only a hint, so it never holds a request back.
+        // The network state is only a hint, so it never pauses a request.
         networkMode: "always",
         // A failure is shown at once with a Retry button, and repeated on reconnect.
         retry: false,
         refetchOnReconnect: true,
         refetchOnWindowFocus: false,
-        // A response lives as long as a component observes it. Longer caching is in storage/.
+        // A response is cached as long as a component observes it. Longer caching is in storage/.
         staleTime: Infinity,
         gcTime: 0,
         structuralSharing: false,

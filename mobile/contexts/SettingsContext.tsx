@@ -25,7 +25,7 @@ export function SettingsProvider({ children }: PropsWithChildren): ReactNode {
     return store.update((settings) => ({ ...settings, ...changes }));
   }
 
-  // The fields are listed so that the memoized value survives the write's echo from the store.
+  // The fields are listed so that `settings` keeps its identity when the store confirms a write.
   const { sort, grouped, registerFilter, targetLang, speechRate } = {
     ...storedSettings,
     ...sessionChanges,

@@ -15,7 +15,7 @@ interface QueryState<Data> {
   refetch(): unknown;
 }
 
-/** Data that is already shown outranks the error of a later refresh. */
+/** `data` takes precedence over the `error` of a later refetch. */
 export function toRequestState<Data>({
   data,
   error,

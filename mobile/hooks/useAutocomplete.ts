@@ -5,7 +5,7 @@ import { useDeviceData } from "../contexts/DeviceDataContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useDebouncedValue } from "./useDebouncedValue";
 
-export const AUTOCOMPLETE_DEBOUNCE_MS = 250;
+const AUTOCOMPLETE_DEBOUNCE_MS = 250;
 const MIN_PREFIX_LENGTH = 2;
 const NO_COMPLETIONS: string[] = [];
 
@@ -39,7 +39,7 @@ export function useAutocomplete(input: string): string[] {
   if (data === undefined || !canComplete(typedPrefix)) {
     return NO_COMPLETIONS;
   }
-  // The previous list bridges the wait while the same word is extended or shortened.
+  // The previous completions stay visible while the same word is extended or shortened.
   const isSameWord = typedPrefix.startsWith(data.prefix) || data.prefix.startsWith(typedPrefix);
   return isSameWord ? data.completions : NO_COMPLETIONS;
 }

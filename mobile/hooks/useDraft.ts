@@ -20,7 +20,7 @@ interface DraftOptions {
 }
 
 /**
- * The text of a form in a sheet. Android cannot veto the swipe that dismisses a sheet, so the text
+ * The text of a form in a sheet. Android cannot prevent the swipe that dismisses a sheet, so the text
  * is kept under `key` and returns when the same form reopens.
  */
 export function useDraft({ key, initialText, discardTitle }: DraftOptions): Draft {

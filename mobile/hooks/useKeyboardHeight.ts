@@ -1,12 +1,14 @@
 import { useEffect, useState } from "react";
 import { Keyboard, Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 // Android emits only the "did" events.
 const SHOW_EVENT = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";
 const HIDE_EVENT = Platform.OS === "ios" ? "keyboardWillHide" : "keyboardDidHide";
 
-/** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
+/** Returns the distance from the bottom of the window to the top of the keyboard; 0 if hidden. */
 export function useKeyboardHeight(): number {
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
@@ -17,5 +19,6 @@ export function useKeyboardHeight(): number {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return height;
+  // Android reports the height without the navigation bar, which an edge-to-edge window includes.
+  return Platform.OS === "android" && height > 0 ? height + insets.bottom : height;
 }

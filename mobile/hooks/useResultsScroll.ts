@@ -75,6 +75,11 @@ export function useResultsScroll({
           contentOffset: nativeEvent.contentOffset.y,
           anchor: listRef.current?.anchorVisibleContent({ hold: false }),
         });
+        // After a tap on the iOS status bar, `onUserScroll` fires only once the scroll has ended.
+        if (nativeEvent.contentOffset.y <= 0) {
+          isSelectionLockedRef.current = false;
+          setActiveSectionIndex(0);
+        }
         onHeaderCollapsedChange(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
       },
       onUserScroll: () => {

@@ -2,8 +2,8 @@ import { WRITE_FAILURE_MESSAGE } from "../constants/labels";
 import { useSavedTerms } from "../contexts/SavedTermsContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowToast } from "../contexts/ToastContext";
-import type { SavedTerm } from "../storage/records";
 import { useCopyTerm } from "./useCopyTerm";
+import { useOfferUndo } from "./useOfferUndo";
 import { usePronunciation } from "./usePronunciation";
 
 export interface TermActions {
@@ -11,24 +11,6 @@ export interface TermActions {
   copyTerm: () => Promise<void>;
   pronounceTerm: () => Promise<void>;
   toggleSaved: () => Promise<void>;
-}
-
-/** Returns the function that shows the toast with Undo for a saved term that was just removed. */
-export function useOfferUndo(): (savedTerm: SavedTerm) => void {
-  const { restoreSavedTerm } = useSavedTerms();
-  const showToast = useShowToast();
-
-  async function undoRemoval(savedTerm: SavedTerm): Promise<void> {
-    if (!(await restoreSavedTerm(savedTerm))) {
-      showToast({ message: WRITE_FAILURE_MESSAGE, tone: "error" });
-    }
-  }
-
-  return (savedTerm) =>
-    showToast({
-      message: "Removed from Saved",
-      action: { label: "Undo", onPress: () => undoRemoval(savedTerm) },
-    });
 }
 
 /** Copy, Pronounce and Save for `term`, each with its toast and haptic feedback. */

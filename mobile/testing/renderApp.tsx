@@ -8,7 +8,7 @@ import type { FakeServices } from "../services/fakes/createFakeServices";
 import { createSampleServices } from "./sampleData";
 
 // Jest has no layout, so a virtualized list takes the window as its viewport. This one fits every row.
-const WINDOW = { width: 390, height: 8000, scale: 3, fontScale: 1 };
+const WINDOW = { width: 390, height: 8000, scale: 3 };
 // Longer than a render, a storage access and a fake response take; shorter than any delay of the app.
 const FLUSH_STEP_MS = 10;
 const FLUSH_STEP_COUNT = 6;
@@ -16,6 +16,8 @@ const FLUSH_STEP_COUNT = 6;
 interface RenderAppOptions {
   url?: string;
   services?: FakeServices;
+  /** The system text scale. */
+  fontScale?: number;
   /** Components that replace or add routes, by path without extension. */
   routeOverrides?: Record<string, ComponentType>;
 }
@@ -36,9 +38,11 @@ export async function flushUpdates(): Promise<void> {
 export async function renderApp({
   url = "/",
   services = createSampleServices(),
+  fontScale = 1,
   routeOverrides = {},
 }: RenderAppOptions = {}): Promise<FakeServices> {
-  Dimensions.set({ window: WINDOW, screen: WINDOW });
+  const metrics = { ...WINDOW, fontScale };
+  Dimensions.set({ window: metrics, screen: metrics });
   renderRouter(
     { appDir: "./app", overrides: routeOverrides },
     {

@@ -11,13 +11,13 @@ export async function press(name: string | RegExp, role: Role = "button"): Promi
   await flushUpdates();
 }
 
-/** Stands in for a tap on a native tab, which Jest cannot query. */
+/** Simulates a tap on a native tab, which Jest cannot query. */
 export async function navigateTo(href: Href): Promise<void> {
   act(() => router.navigate(href));
   await flushUpdates();
 }
 
-/** Stands in for the system's back gesture, and for the swipe that dismisses a sheet. */
+/** Simulates the system's back gesture, and the swipe that dismisses a sheet. */
 export async function goBack(): Promise<void> {
   act(() => router.back());
   await flushUpdates();

@@ -2,10 +2,10 @@ import { compareByRelevance, type Sense, type Suggestion } from "@akin/contract"
 
 import type { RegisterFilter, SortOrder } from "../storage/records";
 
-export const TOP_RANK_COUNT = 5;
-export const INITIAL_VISIBLE_COUNT = 20;
-export const PAGE_SIZE = 40;
-export const MERGED_SECTION_ID = "merged";
+const TOP_RANK_COUNT = 5;
+const INITIAL_VISIBLE_COUNT = 20;
+const PAGE_SIZE = 40;
+const MERGED_SECTION_ID = "merged";
 
 export interface ListOptions {
   sort: SortOrder;
@@ -41,11 +41,11 @@ export interface SuggestionSection {
 
 const collator = new Intl.Collator("en", { sensitivity: "accent" });
 
-export function compareAlphabetically(first: Suggestion, second: Suggestion): number {
+function compareAlphabetically(first: Suggestion, second: Suggestion): number {
   return collator.compare(first.term, second.term);
 }
 
-export function filterByRegister(
+function filterByRegister(
   suggestions: readonly Suggestion[],
   registerFilter: RegisterFilter
 ): Suggestion[] {
@@ -70,7 +70,7 @@ export function mergeSuggestions(suggestions: readonly Suggestion[]): MergedSugg
   return [...mergedByTerm.values()];
 }
 
-export function isMerged(senses: readonly Sense[], options: ListOptions): boolean {
+function isMerged(senses: readonly Sense[], options: ListOptions): boolean {
   return options.grouped && senses.length > 1;
 }
 

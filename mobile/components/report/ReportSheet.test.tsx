@@ -115,7 +115,7 @@ test("the comment returns after the sheet was swiped away", async () => {
   expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Too formal");
 });
 
-test("the sheet gives up the height of the keyboard", async () => {
+test("the keyboard height is subtracted from the maximum height of the sheet", async () => {
   await renderReportSheet();
   const initialMaxHeight = getSheetMaxHeight();
   const eventName = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";

@@ -54,6 +54,7 @@ export function NavigationHistoryBar({
         ref={scrollViewRef}
         testID="navigation-history"
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => recordViewport(nativeEvent.layout)}
         onContentSizeChange={centerCurrentEntry}

@@ -2,7 +2,8 @@ import type { Suggestion } from "@akin/contract";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ROW_HEIGHT, SCREEN_MARGIN } from "../../constants/layout";
 import { useServices } from "../../contexts/ServicesContext";
@@ -23,9 +24,12 @@ import {
 import { ResultsHeader } from "./ResultsHeader";
 
 const ESTIMATED_HEADER_HEIGHT = 146;
+// The top bar and the navigation history bar, without the safe-area insets.
+const ESTIMATED_BARS_HEIGHT = 106;
 // A change of sort or filter renders every mounted row, so few are mounted offscreen while the
-// controls are visible. Further down, a fast scroll needs more of them.
-const EXPANDED_DRAW_DISTANCE = 2 * ROW_HEIGHT;
+// controls are visible: above 50 points, the list also mounts the header's height in extra rows.
+// Further down, a fast scroll needs more of them.
+const EXPANDED_DRAW_DISTANCE = ROW_HEIGHT;
 const COLLAPSED_DRAW_DISTANCE = 7 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
 
@@ -37,6 +41,13 @@ interface ResultsListProps {
   onRetry: () => void;
   onSelectTerm: (term: string) => void;
   onHeaderCollapsedChange: (isCollapsed: boolean) => void;
+}
+
+/** Before its first layout the list would assume the whole window, and mount rows under the bars. */
+function useEstimatedListSize(): { width: number; height: number } {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return { width, height: height - insets.top - insets.bottom - ESTIMATED_BARS_HEIGHT };
 }
 
 function renderItem({ item }: { item: ResultItem }): ReactElement {
@@ -55,6 +66,7 @@ export function ResultsList({
   const { haptics } = useServices();
   const { isHintVisible, dismissHint } = useLongPressHint();
   const { options, changeOptions, showNextPage } = useListOptions(entry.id);
+  const estimatedListSize = useEstimatedListSize();
   const listRef = useRef<LegendListRef>(null);
 
   const { senses } = result;
@@ -102,6 +114,7 @@ export function ResultsList({
               itemsAreEqual={isSameSuggestionItem}
               drawDistance={isHeaderCollapsed ? COLLAPSED_DRAW_DISTANCE : EXPANDED_DRAW_DISTANCE}
               estimatedItemSize={ROW_HEIGHT}
+              estimatedListSize={estimatedListSize}
               estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
               stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
               ListHeaderComponent={

@@ -1,4 +1,6 @@
+import { LegendList } from "@legendapp/list/react-native";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { buildSense } from "../../services/fakes/builders";
 import { advanceTime, flushUpdates, renderApp } from "../../testing/renderApp";
@@ -150,6 +152,17 @@ describe("sense tabs", () => {
     expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("noun, performance");
   });
 
+  test("a scroll to the top selects the first meaning", async () => {
+    await renderApp({ url: SHOW_URL });
+    await press("noun, performance", "tab");
+
+    fireEvent.scroll(screen.UNSAFE_getByType(LegendList), {
+      nativeEvent: { contentOffset: { x: 0, y: 0 } },
+    });
+
+    expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("verb, display");
+  });
+
   test("are hidden in the merged list", async () => {
     await renderApp({ url: SHOW_URL });
 
@@ -167,7 +180,7 @@ describe("sense tabs", () => {
 
 describe("rows", () => {
   test.each(["evade, top match", "eschew, literary", "escape, related"])(
-    "a screen reader hears “%s”",
+    "the accessibility label is “%s”",
     async (name) => {
       await renderApp({ url: AVOID_URL });
 
@@ -201,6 +214,16 @@ describe("rows", () => {
 
     expect(screen.queryByText(/^Hold a word/)).toBeNull();
   });
+});
+
+test("no horizontal scroll view accepts the tap on the status bar", async () => {
+  await renderApp({ url: SHOW_URL });
+
+  const scrollViews = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter(({ props }) => props.horizontal);
+
+  expect(scrollViews.map(({ props }) => props.scrollsToTop)).toEqual([false, false]);
 });
 
 describe("header", () => {

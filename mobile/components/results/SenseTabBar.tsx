@@ -1,6 +1,6 @@
-import type { Sense } from "@akin/contract";
+import type { PartOfSpeech, Sense } from "@akin/contract";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { PART_OF_SPEECH_LABELS } from "../../constants/labels";
@@ -12,6 +12,46 @@ import { AppText } from "../text/AppText";
 
 // Keeps part of the previous tab visible beside the active one.
 const ACTIVE_TAB_OFFSET = 72;
+
+interface SenseTabProps {
+  index: number;
+  pos: PartOfSpeech;
+  keyword: string;
+  isActive: boolean;
+  onLayout: (index: number, x: number, isActive: boolean) => void;
+  onSelect: (index: number) => void;
+}
+
+// A separate component, so that a scroll into the next sense renders two tabs instead of all.
+function SenseTab({
+  index,
+  pos,
+  keyword,
+  isActive,
+  onLayout,
+  onSelect,
+}: SenseTabProps): ReactElement {
+  const styles = useStyles();
+  const { name, abbreviation } = PART_OF_SPEECH_LABELS[pos];
+  const color = isActive ? "primary" : "onSurfaceVariant";
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${name}, ${keyword}`}
+      aria-selected={isActive}
+      onLayout={({ nativeEvent }) => onLayout(index, nativeEvent.layout.x, isActive)}
+      onPress={() => onSelect(index)}
+      style={[styles.tab, isActive && styles.activeTab]}
+    >
+      <AppText variant="control" font="semibold" color={color}>
+        <AppText variant="control" font="italic" color={color}>
+          {abbreviation}
+        </AppText>{" "}
+        {keyword}
+      </AppText>
+    </Touchable>
+  );
+}
 
 interface SenseTabBarProps {
   senses: readonly Sense[];
@@ -34,9 +74,9 @@ export function SenseTabBar({ senses, activeIndex, onSelect }: SenseTabBarProps)
   const revealActiveTab = useEffectEvent(revealTab);
   useEffect(() => revealActiveTab(activeIndex), [activeIndex]);
 
-  function recordTabOffset(index: number, event: LayoutChangeEvent): void {
-    tabOffsetsRef.current.set(index, event.nativeEvent.layout.x);
-    if (index === activeIndex) {
+  function recordTabOffset(index: number, x: number, isActive: boolean): void {
+    tabOffsetsRef.current.set(index, x);
+    if (isActive) {
       revealTab(index);
     }
   }
@@ -49,31 +89,22 @@ export function SenseTabBar({ senses, activeIndex, onSelect }: SenseTabBarProps)
         role="tablist"
         aria-label="Meanings"
         horizontal
+        // iOS ignores a tap on the status bar if several visible scroll views accept it.
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        {senses.map(({ id, pos }, index) => {
-          const isActive = index === activeIndex;
-          const color = isActive ? "primary" : "onSurfaceVariant";
-          return (
-            <Touchable
-              key={id}
-              role="tab"
-              aria-label={`${PART_OF_SPEECH_LABELS[pos].name}, ${keywords[index]}`}
-              aria-selected={isActive}
-              onLayout={(event) => recordTabOffset(index, event)}
-              onPress={() => onSelect(index)}
-              style={[styles.tab, isActive && styles.activeTab]}
-            >
-              <AppText variant="control" font="semibold" color={color}>
-                <AppText variant="control" font="italic" color={color}>
-                  {PART_OF_SPEECH_LABELS[pos].abbreviation}
-                </AppText>{" "}
-                {keywords[index]}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {senses.map(({ id, pos }, index) => (
+          <SenseTab
+            key={id}
+            index={index}
+            pos={pos}
+            keyword={keywords[index]}
+            isActive={index === activeIndex}
+            onLayout={recordTabOffset}
+            onSelect={onSelect}
+          />
+        ))}
       </ScrollView>
     </View>
   );

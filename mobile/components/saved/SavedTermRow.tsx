@@ -6,7 +6,7 @@ import { WRITE_FAILURE_MESSAGE } from "../../constants/labels";
 import { useStartLookup } from "../../contexts/NavigationHistoryContext";
 import { useSavedTerms } from "../../contexts/SavedTermsContext";
 import { useShowToast } from "../../contexts/ToastContext";
-import { useOfferUndo } from "../../hooks/useTermActions";
+import { useOfferUndo } from "../../hooks/useOfferUndo";
 import type { SavedTerm } from "../../storage/records";
 import { formatSavedDate } from "../../utils/formatSavedDate";
 import { IconButton } from "../button/IconButton";

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { CARD_RADIUS } from "../../constants/layout";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../../constants/typography";
@@ -11,6 +11,8 @@ import { Icon } from "../icon/Icon";
 
 // A native field accepts focus only once the screen transition has attached it to the window.
 const FOCUS_DELAY_MS = 300;
+// A placeholder cannot wrap, and the full one is truncated above this text scale.
+const MAX_FULL_PLACEHOLDER_SCALE = 1.15;
 
 interface SearchFieldProps {
   value: string;
@@ -31,6 +33,7 @@ export function SearchField({
   const styles = useStyles();
   const colors = useColors();
   const isNarrow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const navigation = useNavigation();
   const inputRef = useRef<TextInput>(null);
@@ -54,7 +57,9 @@ export function SearchField({
         ref={inputRef}
         role="searchbox"
         aria-label="Word or expression"
-        placeholder="Type a word or expression"
+        placeholder={
+          fontScale > MAX_FULL_PLACEHOLDER_SCALE ? "Type a word" : "Type a word or expression"
+        }
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         maxFontSizeMultiplier={TEXT_VARIANTS.field.maxScale}

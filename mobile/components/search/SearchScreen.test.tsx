@@ -151,3 +151,9 @@ describe("shortcuts", () => {
     expect(api.requests).toContainEqual({ method: "getLookup", args: ["wondrous"] });
   });
 });
+
+test("the placeholder is shorter at 200% text size", async () => {
+  await renderApp({ fontScale: 2 });
+
+  expect(screen.getByPlaceholderText("Type a word")).toBeOnTheScreen();
+});

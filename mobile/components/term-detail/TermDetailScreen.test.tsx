@@ -132,3 +132,11 @@ describe("actions", () => {
     expect(screen.getByRole("button", { name: "Remove from Saved" })).toHaveTextContent("Saved");
   });
 });
+
+test("a deep link to the open screen selects its tab", async () => {
+  await renderApp({ url: "/term?term=show" });
+
+  await navigateTo({ pathname: "/term", params: { term: "avoid", tab: "examples" } });
+
+  expect(screen.getByRole("tab", { name: "Examples" })).toBeSelected();
+});
