@@ -12,7 +12,7 @@ const PREFIX_COST_PER_CHARACTER = 0.4;
 /** The cost limit for a term whose first letter differs from the query's: about one error. */
 const OTHER_FIRST_LETTER_COST_LIMIT = 4;
 /** The estimated cost of each letter that the rest of the query has and a subtree lacks. */
-const MISSING_LETTER_COST = 2.5;
+const MISSING_LETTER_COST = 1.9;
 /** A term may be this many characters shorter than the query's stem. */
 const MAX_EXTRA_CHARACTER_COUNT = 3;
 

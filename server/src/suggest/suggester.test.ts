@@ -102,6 +102,10 @@ describe("corrections", () => {
     expect(suggestTerms("wich", { which: 6, wichita: 1 })).toEqual(["which", "wichita"]);
   });
 
+  test("include an adjacent key in a three-letter prefix", () => {
+    expect(suggestTerms("anf", { and: 7, anfractuosity: 0 })[0]).toBe("and");
+  });
+
   test("are left out beside a plausible completion", () => {
     expect(suggestTerms("wint", { winter: 5, want: 5 })).toEqual(["winter"]);
   });

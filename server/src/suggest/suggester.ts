@@ -21,10 +21,10 @@ export type { SuggestTerm };
 const COST_LIMIT_PER_CHARACTER = 1.3;
 const MAX_COST_LIMIT = 7;
 /** The limit is lower for a query that starts a term, as it may need no correction. */
-const PREFIX_COST_LIMIT_PER_CHARACTER = 0.9;
+const PREFIX_COST_LIMIT_PER_CHARACTER = 1;
 const MAX_PREFIX_COST_LIMIT = 3;
 /** A correction that scores this far below the best completion is left out. */
-const COMPLETION_MARGIN = 1.5;
+const COMPLETION_MARGIN = 1.8;
 /** A shorter query is the start of a word rather than a misspelling, if any word starts with it. */
 const MIN_CORRECTED_PREFIX_LENGTH = 3;
 
