@@ -1,4 +1,4 @@
-import { normalizeQuery, type ReportReason } from "@akin/contract";
+import { normalizeQuery, type ReportReason, type ReportRequest } from "@akin/contract";
 
 import type { SuggestionChange } from "../corrections/correction";
 import type { Queryable } from "../database/database";
@@ -17,6 +17,55 @@ export interface ReportGroup {
   reasonCounts: Partial<Record<ReportReason, number>>;
   comments: string[];
   lastReceivedAt: Date;
+}
+
+interface IntakeState {
+  /** A report with the same id is already stored. */
+  isRepeated: boolean;
+  /** The number of the install's reports in the last 24 hours. */
+  recentReportCount: number;
+}
+
+/** Serializes the reports of `installId` across all server processes until `transaction` ends. */
+export async function lockInstallReports(transaction: Queryable, installId: string): Promise<void> {
+  await transaction.query("SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))", [installId]);
+}
+
+export async function getIntakeState(
+  database: Queryable,
+  installId: string,
+  reportId: string
+): Promise<IntakeState> {
+  const [state] = await database.query<IntakeState>(
+    `SELECT EXISTS (SELECT FROM reports WHERE id = $1) AS "isRepeated",
+            count(*)::integer AS "recentReportCount"
+     FROM reports WHERE install_id = $2 AND received_at > now() - interval '24 hours'`,
+    [reportId, installId]
+  );
+  return state;
+}
+
+/** Does nothing if a report with the same id exists. */
+export async function insertReport(
+  database: Queryable,
+  installId: string,
+  report: ReportRequest
+): Promise<void> {
+  await database.query(
+    `INSERT INTO reports (id, install_id, query, sense_id, suggestion, reason, comment, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, to_timestamp($8)) ON CONFLICT (id) DO NOTHING`,
+    [
+      report.id,
+      installId,
+      report.query,
+      report.senseId,
+      normalizeQuery(report.suggestion),
+      report.reason,
+      report.comment,
+      // PostgreSQL rejects some valid ISO 8601 text, such as year 0000 and offsets over 15:59.
+      Date.parse(report.createdAt) / 1000,
+    ]
+  );
 }
 
 function countReasons(reasons: ReportReason[]): ReportGroup["reasonCounts"] {
