@@ -29,8 +29,8 @@ const ESTIMATED_BARS_HEIGHT = 106;
 // A change of sort or filter renders every mounted row, so few are mounted offscreen while the
 // controls are visible: above 50 points, the list also mounts the header's height in extra rows.
 // Further down, a fast scroll needs more of them.
-const EXPANDED_DRAW_DISTANCE = ROW_HEIGHT;
-const COLLAPSED_DRAW_DISTANCE = 7 * ROW_HEIGHT;
+const MIN_DRAW_DISTANCE = ROW_HEIGHT;
+const MAX_DRAW_DISTANCE = 7 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
 
 interface ResultsListProps {
@@ -73,6 +73,8 @@ export function ResultsList({
   const sections = buildSections(senses, options);
   const items = buildResultItems(sections, options);
   const isEmpty = sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
+  // At the minimum draw distance, a short list has no spare cell for its pinned tabs, and warns.
+  const isShortList = items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
   const { activeSectionIndex, scrollToSection, scrollProps } = useResultsScroll({
     entryId: entry.id,
     items,
@@ -112,7 +114,9 @@ export function ResultsList({
               recycleItems
               showImmediately
               itemsAreEqual={isSameSuggestionItem}
-              drawDistance={isHeaderCollapsed ? COLLAPSED_DRAW_DISTANCE : EXPANDED_DRAW_DISTANCE}
+              drawDistance={
+                isHeaderCollapsed || isShortList ? MAX_DRAW_DISTANCE : MIN_DRAW_DISTANCE
+              }
               estimatedItemSize={ROW_HEIGHT}
               estimatedListSize={estimatedListSize}
               estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
