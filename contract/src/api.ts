@@ -154,7 +154,6 @@ export const errorResponseSchema = z.object({ code: z.enum(ERROR_CODES), message
 
 export type Suggestion = z.infer<typeof suggestionSchema>;
 export type Sense = z.infer<typeof senseSchema>;
-export type Query = z.infer<typeof querySchema>;
 export type LookupResponse = z.infer<typeof lookupResponseSchema>;
 export type Translation = z.infer<typeof translationSchema>;
 export type Example = z.infer<typeof exampleSchema>;

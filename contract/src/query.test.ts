@@ -110,7 +110,7 @@ describe("getQueryError", () => {
     expect(getQueryError("𠮷".repeat(MAX_QUERY_LENGTH))).toBeNull();
   });
 
-  test("gives the same verdict before and after cleaning", () => {
+  test("gives the same result before and after cleaning", () => {
     fc.assert(
       fc.property(typedText, (input) => {
         expect(getQueryError(cleanQueryText(input))).toBe(getQueryError(input));

@@ -7,7 +7,7 @@ import { writeIndex } from "./index-writer";
 import { readFunctionWordSets } from "./lexicon/function-words";
 import { type OffensiveTerms, readOffensiveTerms } from "./lexicon/offensive-terms";
 import { readNetwork } from "./ranking/parameters";
-import { rankAllEntries } from "./ranking/rank-entries";
+import { rankAllEntries } from "./pipeline/rank-entries";
 import { finalizeGroups } from "./selection/select-groups";
 import type { SenseGroups } from "./senses/sense-group";
 import { buildSenseRecords, getSenseId } from "./senses/sense-records";

@@ -16,7 +16,7 @@ function listSourceFiles(directory: string): string[] {
     .sort();
 }
 
-/** Hashes the code, the data and the dependency list that determine the index. */
+/** Hashes the code, the data and the dependency list, which pins the data packages exactly. */
 export function computeSourceFingerprint(): string {
   const hash = createHash("sha256");
   const packageFile = path.join(REPOSITORY_DIRECTORY, "indexer/package.json");

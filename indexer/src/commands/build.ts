@@ -11,7 +11,7 @@ const { output } = program
   .opts<{ output: string }>();
 
 const progressBar = new SingleBar(
-  { format: "{bar} {percentage}% {stage}", noTTYOutput: true, notTTYSchedule: 5000 },
+  { format: "{bar} {percentage}% {stage}" },
   Presets.shades_classic
 );
 progressBar.start(100, 0, { stage: "" });

@@ -44,5 +44,5 @@ if (ablate) {
   }
 } else {
   writeNetwork(trainRanker(examples));
-  console.log(`Trained on ${examples.length} lemmas and wrote indexer/data/ranker.json`);
+  console.log(`Trained on ${examples.length} examples and wrote indexer/data/ranker.json`);
 }

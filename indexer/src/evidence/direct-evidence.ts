@@ -19,6 +19,7 @@ export interface DirectLinks {
 
 /** A term that more definitions mention ("person", "act") is too generic for reverse links. */
 const MAX_GLOSS_MENTIONS = 400;
+const MAX_LANGUAGE_COUNT = 256;
 
 /** Fills three consecutive columns from `firstColumn`: forward, reverse and language count. */
 function addPivotEvidence(
@@ -30,7 +31,7 @@ function addPivotEvidence(
   const { pivots, members } = graph;
   for (let link = pivots.rowStarts[entryId]; link < pivots.rowStarts[entryId + 1]; link++) {
     const pivot = pivots.columns[link];
-    const languageMark = firstColumn * 256 + graph.pivotLanguages[pivot] + 1;
+    const languageMark = firstColumn * MAX_LANGUAGE_COUNT + graph.pivotLanguages[pivot] + 1;
     for (let index = members.rowStarts[pivot]; index < members.rowStarts[pivot + 1]; index++) {
       const candidateId = members.columns[index];
       const reverseProbability = graph.memberPivotShares[index] * graph.pivotMemberShares[link];

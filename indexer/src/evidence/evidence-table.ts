@@ -21,7 +21,7 @@ export const EVIDENCE = {
   derivation: 18,
   /** 1 if the two share a synset. */
   sameSynset: 19,
-  /** Bookkeeping for the language counts: the last language that linked the pair, plus 1. */
+  /** Bookkeeping for the language counts: identifies the last source and language that linked the pair. */
   lastLanguage: 20,
 } as const;
 

@@ -25,7 +25,7 @@ const NEGATED_TEXT =
 const RELATIONAL_CLAUSE =
   /^(?:of or|of and|(?:relating|related|pertaining|belonging) to|(?:often )?used) /;
 
-export function splitDefinition(definition: string): string[] {
+function splitDefinition(definition: string): string[] {
   return definition
     .toLowerCase()
     .replace(/\([^)]*\)/g, " ")

@@ -11,6 +11,7 @@ import {
   buildEquivalentMatrix,
   buildThesaurusMatrix,
   buildVectorNeighborMatrix,
+  sampleColumns,
 } from "./term-links";
 import { buildEntryVectors, buildGlossVectors, type VectorMatrix } from "./word-vectors";
 import { buildWordNetGraph } from "./wordnet-graph";
@@ -22,6 +23,8 @@ export interface LexicalGraph {
   links: DirectLinks;
   neighbors: SparseMatrix;
   thesaurus: SparseMatrix;
+  /** For comparing two rows of `thesaurus`. */
+  thesaurusSample: SparseMatrix;
   vectorNeighbors: SparseMatrix;
   entryVectors: VectorMatrix;
   /** By synset id. */
@@ -44,13 +47,15 @@ export function buildLexicalGraph(lexicon: Lexicon, sources: LinkSources): Lexic
     plainEquivalents,
     markedEquivalents: transposeMatrix(plainEquivalents, entries.length),
   };
+  const thesaurus = buildThesaurusMatrix(sources.thesaurus, vocabulary);
   const wordVectors = readWordVectors();
   return {
     entries,
     synsets: wordNet.synsets,
     links,
     neighbors: buildNeighborMatrix(entries, links),
-    thesaurus: buildThesaurusMatrix(sources.thesaurus, vocabulary),
+    thesaurus,
+    thesaurusSample: sampleColumns(thesaurus),
     vectorNeighbors: buildVectorNeighborMatrix(readVectorNeighbors(), vocabulary),
     entryVectors: buildEntryVectors(entries, wordVectors),
     glossVectors: buildGlossVectors(wordNet.synsets, wordVectors, readingsByForm),

@@ -1,6 +1,7 @@
 import type { ThesaurusLists } from "../tables/thesaurus-table";
 import type { VectorNeighbors } from "../tables/vector-neighbor-table";
 import { raiseToMaximum } from "../utils/collections";
+import { getOrderWeight } from "../utils/order-weight";
 import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
 import { type SparseMatrix, SparseMatrixBuilder } from "./sparse-matrix";
 
@@ -10,17 +11,14 @@ export function buildEquivalentMatrix(entries: Entry[]): SparseMatrix {
   for (const { meanings } of entries) {
     const row = new Map<number, number>();
     for (const { equivalentIds } of meanings) {
-      equivalentIds.forEach((id, index) => raiseToMaximum(row, id, 1 / (1 + 0.15 * index)));
+      equivalentIds.forEach((id, index) => raiseToMaximum(row, id, getOrderWeight(index, 0.15)));
     }
     builder.addRow(row);
   }
   return builder.build();
 }
 
-/**
- * Links each entry to the entries of its word class that the thesaurus lists under its term. Each
- * row has length 1.
- */
+/** Links each entry to the entries of its word class that the thesaurus lists with its term. */
 export function buildThesaurusMatrix(lists: ThesaurusLists, vocabulary: Vocabulary): SparseMatrix {
   const entriesByIndex = lists.terms.map((term) => vocabulary.findEntries(term));
   const termIndexes = new Map(lists.terms.map((term, index) => [term, index]));
@@ -35,8 +33,24 @@ export function buildThesaurusMatrix(lists: ThesaurusLists, vocabulary: Vocabula
       }
     }
     for (const id of ids) {
-      builder.addValue(id, 1 / Math.sqrt(ids.size));
+      builder.addValue(id, 1);
     }
+    builder.endRow();
+  }
+  return builder.build();
+}
+
+/** One in this many columns is enough to estimate the cosine of two long thesaurus lists. */
+const SAMPLING_INTERVAL = 3;
+
+/** Returns a fixed sample of the columns of `matrix`, with each row scaled to length 1. */
+export function sampleColumns(matrix: SparseMatrix): SparseMatrix {
+  const builder = new SparseMatrixBuilder();
+  for (let row = 0; row < matrix.rowStarts.length - 1; row++) {
+    const columns = matrix.columns
+      .subarray(matrix.rowStarts[row], matrix.rowStarts[row + 1])
+      .filter((column) => column % SAMPLING_INTERVAL === 0);
+    columns.forEach((column) => builder.addValue(column, 1 / Math.sqrt(columns.length)));
     builder.endRow();
   }
   return builder.build();
@@ -55,7 +69,7 @@ export function buildVectorNeighborMatrix(
     neighborsByEntry.get(entry)?.forEach((word, index) => {
       const neighbor = vocabulary.findEntry(word, entry.pos);
       if (neighbor) {
-        builder.addValue(neighbor.id, 1 / (1 + 0.2 * index));
+        builder.addValue(neighbor.id, getOrderWeight(index, 0.2));
       }
     });
     builder.endRow();

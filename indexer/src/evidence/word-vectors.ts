@@ -19,11 +19,14 @@ export function hasVector(matrix: VectorMatrix, row: number): boolean {
 
 export function computeDotProduct(matrix: VectorMatrix, row: number, vector: Float32Array): number {
   const start = row * VECTOR_DIMENSIONS;
-  let sum = 0;
-  for (let index = 0; index < VECTOR_DIMENSIONS; index++) {
-    sum += matrix[start + index] * vector[index];
+  // Two independent sums let the processor overlap their additions.
+  let evenSum = 0;
+  let oddSum = 0;
+  for (let index = 0; index < VECTOR_DIMENSIONS; index += 2) {
+    evenSum += matrix[start + index] * vector[index];
+    oddSum += matrix[start + index + 1] * vector[index + 1];
   }
-  return sum;
+  return evenSum + oddSum;
 }
 
 export function addScaledVector(target: Float32Array, vector: Float32Array, weight: number): void {

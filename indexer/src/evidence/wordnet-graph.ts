@@ -1,6 +1,12 @@
 import type { Reading } from "../lexicon/lemmatizer";
-import { POINTER_SYMBOLS, type Synset, type WordNet } from "../lexicon/wordnet";
+import {
+  getHierarchySymbols,
+  POINTER_SYMBOLS,
+  type Synset,
+  type WordNet,
+} from "../lexicon/wordnet";
 import { computeSum } from "../utils/collections";
+import { getOrderWeight } from "../utils/order-weight";
 import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
 import { findGlossLinks } from "./gloss-links";
 import {
@@ -28,8 +34,8 @@ const RELATION_BY_SYMBOL: Record<string, SynsetRelation | undefined> = {
   [POINTER_SYMBOLS.hyponym]: "hyponym",
 };
 
-/** Under a parent with more children, siblings have little in common. */
-const MAX_SIBLING_COUNT = 60;
+/** A parent with more pointers is so broad that its children have little in common. */
+const MAX_PARENT_POINTER_COUNT = 60;
 
 /** WordNet's relations, between vocabulary entries. */
 export interface WordNetGraph {
@@ -48,7 +54,7 @@ export interface WordNetGraph {
 
 /** Returns the tag count of each sense of `entry`, smoothed by WordNet's sense order. */
 export function getSmoothedTagCounts(entry: Entry): number[] {
-  return entry.senses.map((sense, index) => sense.tagCount + 1 / (1 + 0.5 * index));
+  return entry.senses.map((sense, index) => sense.tagCount + getOrderWeight(index, 0.5));
 }
 
 function getSenseProbabilities(entry: Entry): [number, number][] {
@@ -57,7 +63,7 @@ function getSenseProbabilities(entry: Entry): [number, number][] {
   return entry.senses.map((sense, index) => [sense.synset.id, counts[index] / total]);
 }
 
-export function findMemberEntry(
+function findMemberEntry(
   synset: Synset,
   memberIndex: number,
   vocabulary: Vocabulary
@@ -141,12 +147,10 @@ export function visitSiblingSynsets(
   synset: Synset,
   visit: (synsetId: number) => void
 ): void {
-  const isAdjective = synset.pos === "adj";
-  const parentSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hypernym;
-  const childSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hyponym;
+  const { parentSymbol, childSymbol } = getHierarchySymbols(synset.pos);
   for (const parent of synset.pointers) {
     const { pointers } = graph.synsets[parent.targetId];
-    if (parent.symbol !== parentSymbol || pointers.length > MAX_SIBLING_COUNT) {
+    if (parent.symbol !== parentSymbol || pointers.length > MAX_PARENT_POINTER_COUNT) {
       continue;
     }
     for (const child of pointers) {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { readLexiconFile } from "../lexicon/register-lexicon";
+import { readLexiconFile } from "../lexicon/lexicon-file";
 import type { Synset } from "../lexicon/wordnet";
 
 const scopeSchema = z.enum(["sentence", "definition", "topic"]);

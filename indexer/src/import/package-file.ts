@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-/** Reads `relativePath`, a file of the Debian package `packageName`, from `packageDirectory`. */
+/** Reads `relativePath`, a file of the package `packageName`, from `packageDirectory`. */
 export function readPackageFile(
   packageDirectory: string,
   packageName: string,

@@ -1,5 +1,6 @@
 import type { Relation } from "@akin/contract";
 
+import { GLOSS_WEIGHTS } from "../evidence/gloss-links";
 import type { Synset } from "../lexicon/wordnet";
 import type { ScoredCandidate } from "../ranking/score-senses";
 import { getZipf } from "../vocabulary/entry-frequencies";
@@ -43,7 +44,11 @@ export function computeConfidence({ candidate, link, acceptance }: ScoredCandida
 
 /** True if a source other than WordNet's hierarchy links the candidate to the headword. */
 export function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
-  return candidate.sharedLanguageCount >= 2 || candidate.isInThesaurus || link.glossWeight === 1;
+  return (
+    candidate.sharedLanguageCount >= 2 ||
+    candidate.isInThesaurus ||
+    link.glossWeight === GLOSS_WEIGHTS.clause
+  );
 }
 
 function hasPointer({ link }: ScoredCandidate): boolean {
@@ -62,7 +67,9 @@ export function isGeneric({ candidate, link, isListed }: ScoredCandidate): boole
   return (
     !isListed &&
     (link.relation === "hypernym" ||
-      (link.relation === null && link.glossWeight > 0 && link.glossWeight < 1)) &&
+      (link.relation === null &&
+        link.glossWeight > 0 &&
+        link.glossWeight < GLOSS_WEIGHTS.clause)) &&
     getZipf(candidate.entry) >= MIN_GENERIC_ZIPF &&
     candidate.sharedLanguageCount < MIN_CONFIRMING_LANGUAGE_COUNT
   );

@@ -1,7 +1,7 @@
 import { type Register, REGISTERS } from "@akin/contract";
 import { z } from "zod";
 
-import { readLexiconFile, splitTermList } from "./register-lexicon";
+import { readLexiconFile, splitTermList } from "./lexicon-file";
 
 /** Closed-class terms that can replace one another in one meaning. */
 export interface FunctionWordSet {

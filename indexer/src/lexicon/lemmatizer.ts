@@ -1,4 +1,4 @@
-import { appendToList } from "../utils/collections";
+import { appendToList, computeSum } from "../utils/collections";
 import { getInflectedForms } from "./inflections";
 import { getCommonSenses, WORD_CLASSES, type WordClass, type WordNet } from "./wordnet";
 
@@ -22,7 +22,7 @@ export function buildReadingsByForm(wordNet: WordNet): Map<string, Reading[]> {
       if (classSenses.length === 0) {
         continue;
       }
-      const tagCount = classSenses.reduce((sum, sense) => sum + sense.tagCount, 0);
+      const tagCount = computeSum(classSenses.map((sense) => sense.tagCount));
       const reading = { lemma, pos, tagCount };
       for (const form of [lemma, ...getInflectedForms(lemma, pos)]) {
         appendToList(readingsByForm, form, reading);

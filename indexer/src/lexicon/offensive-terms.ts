@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { memoize } from "../utils/memoize";
-import { readLexiconFile, splitTermList } from "./register-lexicon";
+import { readLexiconFile, splitTermList } from "./lexicon-file";
 
 const categorySchema = z.enum(["slur", "profanity", "sense"]);
 

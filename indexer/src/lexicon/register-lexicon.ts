@@ -1,20 +1,10 @@
-import path from "node:path";
-
 import { REGISTERS } from "@akin/contract";
 import { z } from "zod";
 
-import { DATA_DIRECTORY, readTextTable } from "../tables/table-file";
+import { readLexiconFile, splitTermList } from "./lexicon-file";
 import { WORD_CLASSES } from "./wordnet";
 
 const FILE_NAMES = ["literary.tsv", "informal.tsv", "idioms.tsv", "neutral.tsv"];
-
-export function splitTermList(list: string | undefined): string[] {
-  return list ? list.split(", ") : [];
-}
-
-export function readLexiconFile(fileName: string): string[][] {
-  return readTextTable(path.join(DATA_DIRECTORY, "lexicon", fileName));
-}
 
 const meaningSchema = z.object({
   term: z.string(),

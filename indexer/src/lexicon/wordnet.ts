@@ -20,7 +20,6 @@ export const POINTER_SYMBOLS = {
   derivation: "+",
   pertainym: "\\",
   usageDomain: ";u",
-  topicDomain: ";c",
 } as const;
 
 export interface Pointer {
@@ -144,6 +143,13 @@ export function readWordNet(): WordNet {
   }
   const synsets = lines.map((line, id) => parseSynset(line, id, synsetIds));
   return { synsets, sensesByLemma: readSenses(synsets, synsetIds) };
+}
+
+/** Adjectives form clusters of similar synsets around a head, where nouns and verbs form a tree. */
+export function getHierarchySymbols(pos: WordClass): { parentSymbol: string; childSymbol: string } {
+  return pos === "adj"
+    ? { parentSymbol: POINTER_SYMBOLS.similar, childSymbol: POINTER_SYMBOLS.similar }
+    : { parentSymbol: POINTER_SYMBOLS.hypernym, childSymbol: POINTER_SYMBOLS.hyponym };
 }
 
 export function getRelatedSynsets(synsets: Synset[], synset: Synset, symbol: string): Synset[] {

@@ -78,7 +78,7 @@ export class CandidateFinder {
     this.ownNeighbors.clear();
     this.ownNeighbors.addRow(this.graph.neighbors, headword.id, 1);
     this.ownThesaurusTerms.clear();
-    this.ownThesaurusTerms.addRow(this.graph.thesaurus, headword.id, 1);
+    this.ownThesaurusTerms.addRow(this.graph.thesaurusSample, headword.id, 1);
 
     const limit = getCandidateLimit(headword);
     const shortlist: { id: number; priority: number }[] = [];
@@ -150,7 +150,7 @@ export class CandidateFinder {
   }
 
   private describeCandidate(headword: Entry, entry: Entry, linkPriority: number): Candidate {
-    const { neighbors, thesaurus, entryVectors } = this.graph;
+    const { neighbors, thesaurusSample, entryVectors } = this.graph;
     const hasVectors = hasVector(entryVectors, headword.id) && hasVector(entryVectors, entry.id);
     const vectorCosine = hasVectors
       ? computeDotProduct(entryVectors, entry.id, this.ownVector)
@@ -159,7 +159,7 @@ export class CandidateFinder {
     const thesaurusCosine =
       this.ownThesaurusTerms.indexes.length === 0
         ? 0
-        : computeRowDotProduct(thesaurus, entry.id, this.ownThesaurusTerms.values);
+        : computeRowDotProduct(thesaurusSample, entry.id, this.ownThesaurusTerms.values);
     return {
       entry,
       directStrength: computeDirectStrength(this.evidence, entry.id),

@@ -1,18 +1,16 @@
 import { EVIDENCE, type EvidenceTable } from "../evidence/evidence-table";
-import type { SenseLink, SenseProfile } from "../senses/sense-profiles";
+import type { SenseLink } from "../senses/sense-profiles";
 import type { Entry } from "../vocabulary/vocabulary";
 import type { Candidate } from "./candidates";
 
 export const FEATURE_FAMILIES = [
   "dictionaries",
   "parallelText",
-  "wordNet",
   "glosses",
   "neighbors",
   "priority",
   "thesaurus",
   "wordVectors",
-  "lexicon",
   "frequency",
   "form",
   "senses",
@@ -30,12 +28,6 @@ export interface Pair {
   evidence: EvidenceTable;
 }
 
-/** A pair, seen from one sense of the headword. */
-export interface SensePair {
-  profile: SenseProfile;
-  link: SenseLink;
-}
-
 export interface Feature<Input> {
   name: string;
   family: FeatureFamily;
@@ -44,14 +36,14 @@ export interface Feature<Input> {
 }
 
 /** Spreads probabilities, which span orders of magnitude, over a range that a network can use. */
-function compress(value: number): number {
+function compressProbability(value: number): number {
   return value === 0 ? 0 : Math.log(1 + 30 * value);
 }
 
 function createEvidenceFeature(
   name: keyof typeof EVIDENCE,
   family: FeatureFamily,
-  transform: (value: number) => number = compress
+  transform: (value: number) => number = compressProbability
 ): Feature<Pair> {
   const column = EVIDENCE[name];
   return {
@@ -78,7 +70,7 @@ function computeCommonPrefixShare(first: string, second: string): number {
 }
 
 const createPairFeature = createFeature<Pair>;
-const createSenseFeature = createFeature<SensePair>;
+const createSenseFeature = createFeature<SenseLink>;
 
 export const PAIR_FEATURES: Feature<Pair>[] = [
   // P(candidate | headword) through a foreign word, summed over languages; the same in reverse;
@@ -94,11 +86,6 @@ export const PAIR_FEATURES: Feature<Pair>[] = [
   createEvidenceFeature("alignmentForward", "parallelText"),
   createEvidenceFeature("alignmentReverse", "parallelText"),
   createEvidenceFeature("alignmentLanguages", "parallelText", Math.log1p),
-  // WordNet relations, weighted by the probability of the headword's or the candidate's sense.
-  createEvidenceFeature("wordNetForward", "wordNet"),
-  createEvidenceFeature("wordNetReverse", "wordNet"),
-  // The synonymy of the two terms' bases in another word class.
-  createEvidenceFeature("derivation", "wordNet"),
   // The candidate in the headword's definitions, and the headword in the candidate's.
   createEvidenceFeature("glossForward", "glosses"),
   createEvidenceFeature("glossReverse", "glosses"),
@@ -130,9 +117,6 @@ export const PAIR_FEATURES: Feature<Pair>[] = [
     "wordVectors",
     ({ candidate }) => candidate.vectorCosine === null
   ),
-  // The register lexicon gives one term as a plain equivalent of the other.
-  createEvidenceFeature("plainEquivalent", "lexicon", Number),
-  createEvidenceFeature("markedEquivalent", "lexicon", Number),
   // How common, how widely attested and how ambiguous each term is.
   createPairFeature("spokenZipf", "frequency", ({ candidate }) => candidate.entry.spokenZipf),
   createPairFeature("writtenZipf", "frequency", ({ candidate }) => candidate.entry.writtenZipf),
@@ -163,31 +147,15 @@ export const PAIR_FEATURES: Feature<Pair>[] = [
   createPairFeature("isAdverb", "form", ({ headword }) => headword.pos === "adv"),
 ];
 
-/** A borrowed synset belongs to the headword's synonyms, so its relations count for less. */
-const BORROWED_RELATION_WEIGHT = 0.6;
-
-function createRelationFeature(name: string, relation: SenseLink["relation"]): Feature<SensePair> {
-  return createSenseFeature(name, "wordNet", ({ link, profile }) => {
-    const weight = profile.seed.isBorrowed ? BORROWED_RELATION_WEIGHT : 1;
-    return link.relation === relation ? weight : 0;
-  });
-}
-
-/** `SenseLink` and `SenseProfile` document the values that these features read. */
-export const SENSE_FEATURES: Feature<SensePair>[] = [
-  createRelationFeature("isSameSynset", "same"),
-  createRelationFeature("isSimilar", "similar"),
-  createRelationFeature("isHypernym", "hypernym"),
-  createRelationFeature("isHyponym", "hyponym"),
-  createRelationFeature("isSibling", "sibling"),
-  createSenseFeature("relatedSenseProbability", "wordNet", ({ link }) =>
-    Math.sqrt(link.relatedSenseProbability)
+/** `SenseLink` documents the values that these features read. */
+export const SENSE_FEATURES: Feature<SenseLink>[] = [
+  createSenseFeature("glossWeight", "glosses", (link) => link.glossWeight),
+  createSenseFeature("vectorAffinity", "wordVectors", (link) => link.vectorAffinity),
+  createSenseFeature("neighborAffinity", "senses", (link) => Math.sqrt(link.neighborAffinity)),
+  createSenseFeature("relativeCloseness", "senses", (link) => link.relativeCloseness),
+  createSenseFeature("sensePivotScore", "senses", (link) =>
+    compressProbability(5 * link.pivotScore)
   ),
-  createSenseFeature("glossWeight", "glosses", ({ link }) => link.glossWeight),
-  createSenseFeature("vectorAffinity", "wordVectors", ({ link }) => link.vectorAffinity),
-  createSenseFeature("neighborAffinity", "senses", ({ link }) => Math.sqrt(link.neighborAffinity)),
-  createSenseFeature("relativeCloseness", "senses", ({ link }) => link.relativeCloseness),
-  createSenseFeature("sensePivotScore", "senses", ({ link }) => compress(5 * link.pivotScore)),
 ];
 
 export const FEATURES = [...PAIR_FEATURES, ...SENSE_FEATURES];

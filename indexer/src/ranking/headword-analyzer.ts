@@ -81,11 +81,10 @@ export class HeadwordAnalyzer {
           features[start + index] = Number(PAIR_FEATURES[index].compute(pair));
         }
       }
-      const profile = profiles[senseIndex];
-      const sensePair = { profile, link: profile.links[candidateIndex] };
+      const link = profiles[senseIndex].links[candidateIndex];
       for (let index = 0; index < SENSE_FEATURES.length; index++) {
         features[start + PAIR_FEATURES.length + index] = Number(
-          SENSE_FEATURES[index].compute(sensePair)
+          SENSE_FEATURES[index].compute(link)
         );
       }
     });

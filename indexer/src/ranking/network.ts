@@ -51,7 +51,7 @@ export function computeHiddenLayer(
   }
 }
 
-export function computeOutput(network: Network, hidden: Float64Array, output: number): number {
+function computeOutput(network: Network, hidden: Float64Array, output: number): number {
   const { hiddenCount, outputWeights } = network;
   const weightsStart = output * (hiddenCount + 1);
   let sum = outputWeights[weightsStart + hiddenCount];

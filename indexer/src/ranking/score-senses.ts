@@ -4,7 +4,7 @@ import type { Candidate } from "./candidates";
 import type { HeadwordAnalysis } from "./headword-analyzer";
 import { type Network, OUTPUT_COUNT, OUTPUTS, predictRows } from "./network";
 
-/** A candidate in one sense, with the ranker's verdict. */
+/** A candidate in one sense, with the ranker's predictions. */
 export interface ScoredCandidate {
   candidate: Candidate;
   link: SenseLink;

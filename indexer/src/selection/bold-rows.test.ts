@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 
 import { buildGroup } from "../testing/builders";
-import { keepOutOfBold } from "./bold-rows";
+import { demoteIneligibleRows } from "./bold-rows";
 
 function demote(terms) {
-  return keepOutOfBold(buildGroup("", terms).terms, ({ term }) => term !== "x").map(
+  return demoteIneligibleRows(buildGroup("", terms).terms, ({ term }) => term !== "x").map(
     ({ term }) => term
   );
 }

@@ -12,7 +12,7 @@ export function compareByFit(first: { fit: number }, second: { fit: number }): n
  * Moves the rows that fail `mayBeBold` below the bold ones, or removes them if the other rows
  * cannot fill the bold ones. `rows` and the result are ordered by fit.
  */
-export function keepOutOfBold<Row extends { fit: number }>(
+export function demoteIneligibleRows<Row extends { fit: number }>(
   rows: Row[],
   mayBeBold: (row: Row) => boolean
 ): Row[] {

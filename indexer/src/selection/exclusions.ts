@@ -5,7 +5,7 @@ import type { HeadwordAnalysis } from "../ranking/headword-analyzer";
 import type { ScoredCandidate } from "../ranking/score-senses";
 import type { SenseSeed } from "../senses/sense-seeds";
 import type { Entry } from "../vocabulary/vocabulary";
-import { isContrastingTerm, OppositeDetector } from "./opposites";
+import { findSynonymAntonyms, isContrastingTerm, OppositeDetector } from "./opposites";
 import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } from "./word-forms";
 
 /** `seeds` are the senses of the group that would list the candidate. */
@@ -23,13 +23,13 @@ function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
   );
 }
 
+function isPersonSense(seeds: SenseSeed[]): boolean {
+  return seeds[0].synset.categoryNumber === PERSON_CATEGORY_NUMBER;
+}
+
 /** A role or a stereotype that WordNet files under a word for people does not stand for them. */
 function isKindOfPerson({ candidate, link }: ScoredCandidate, seeds: SenseSeed[]): boolean {
-  return (
-    seeds[0].synset.categoryNumber === PERSON_CATEGORY_NUMBER &&
-    link.relation === "hyponym" &&
-    candidate.sharedLanguageCount < 2
-  );
+  return isPersonSense(seeds) && link.relation === "hyponym" && candidate.sharedLanguageCount < 2;
 }
 
 /** Recognizes the candidates that no score can make acceptable. */
@@ -45,15 +45,17 @@ export class ExclusionRules {
 
   /** The returned test is valid until the next call. */
   createTest({ headword, candidates, profiles }: HeadwordAnalysis): ExclusionTest {
-    this.oppositeDetector.setSenses(
+    this.oppositeDetector.setHeadword(
       headword,
       profiles.map(({ seed }) => seed.synset)
     );
     const truncatedVerbs = findTruncatedVerbs(candidates);
+    const synonymAntonyms = findSynonymAntonyms(candidates);
     return (scored, seeds) => {
       const { entry } = scored.candidate;
       const isAlwaysExcluded =
         this.isOffensive(headword, scored, seeds) ||
+        headword.antonyms.includes(entry.term) ||
         (headword.pos === "verb" && isPartOf(entry, headword)) ||
         areInflections(headword, entry) ||
         areSpellingVariants(headword, entry);
@@ -65,10 +67,11 @@ export class ExclusionRules {
         isInUnusualClass(scored) ||
         isKindOfPerson(scored, seeds) ||
         truncatedVerbs.has(entry) ||
+        synonymAntonyms.has(entry) ||
         isPartOf(entry, headword) ||
         isPartOf(headword, entry) ||
         this.oppositeDetector.isOpposite(headword, scored.candidate) ||
-        isContrastingTerm(headword, scored)
+        isContrastingTerm(headword, scored, isPersonSense(seeds))
       );
     };
   }

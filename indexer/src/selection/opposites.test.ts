@@ -22,7 +22,8 @@ function isContrasting(sharedLanguageCount) {
   );
   return isContrastingTerm(
     headword,
-    buildScored(buildCandidate(entry, { vectorCosine: 0.9, sharedLanguageCount }))
+    buildScored(buildCandidate(entry, { vectorCosine: 0.9, sharedLanguageCount })),
+    false
   );
 }
 

@@ -1,9 +1,15 @@
 import { GLOSS_WEIGHTS } from "../evidence/gloss-links";
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { computeRowDotProduct, SparseAccumulator, visitRow } from "../evidence/sparse-matrix";
-import { getRelatedSynsets, POINTER_SYMBOLS, type Synset } from "../lexicon/wordnet";
+import {
+  getHierarchySymbols,
+  getRelatedSynsets,
+  POINTER_SYMBOLS,
+  type Synset,
+} from "../lexicon/wordnet";
 import type { Candidate } from "../ranking/candidates";
 import type { ScoredCandidate } from "../ranking/score-senses";
+import { raiseToMaximum } from "../utils/collections";
 import type { Entry } from "../vocabulary/vocabulary";
 
 const NEGATIVE_PREFIX = /^(?:un|in|im|il|ir|dis|non-?|anti-?|mis|de|a|not )$/;
@@ -23,10 +29,13 @@ const CONTRASTING_AFFIXES: [RegExp, string][] = [
 ];
 /** A rarer sense of the headword does not make a common synonym an opposite. */
 const MIN_SENSE_PROBABILITY = 0.02;
+const MIN_CLOSE_SYNONYM_STRENGTH = 0.2;
 const MIN_CONTRAST_COSINE = 0.76;
+/** Words for people contrast by sex, age and kinship more often than others do. */
+const MIN_PERSON_CONTRAST_COSINE = 0.68;
 const MIN_CONTRAST_LANGUAGE_COUNT = 5;
 
-function negates(term: string, base: string): boolean {
+function isNegationOf(term: string, base: string): boolean {
   const hasNegativePrefix =
     term.endsWith(base) && NEGATIVE_PREFIX.test(term.slice(0, -base.length));
   return (
@@ -37,15 +46,19 @@ function negates(term: string, base: string): boolean {
 
 /** True for pairs such as "happy" and "unhappy", or "turn on" and "turn off". */
 export function areMorphologicalOpposites(first: string, second: string): boolean {
-  const sharesAnEnd = first.at(-1) === second.at(-1) || first[0] === second[0];
-  return sharesAnEnd && (negates(first, second) || negates(second, first));
+  const sharesFirstOrLastLetter = first.at(-1) === second.at(-1) || first[0] === second[0];
+  return sharesFirstOrLastLetter && (isNegationOf(first, second) || isNegationOf(second, first));
 }
 
 /**
  * True for members of one set that exclude each other: "north" and "east", "uncle" and "nephew".
  * They occur in the same contexts, yet hardly any language translates them alike.
  */
-export function isContrastingTerm(headword: Entry, { candidate, link }: ScoredCandidate): boolean {
+export function isContrastingTerm(
+  headword: Entry,
+  { candidate, link }: ScoredCandidate,
+  isPerson: boolean
+): boolean {
   const isPeer =
     (link.relation === null || link.relation === "sibling") &&
     link.glossWeight < GLOSS_WEIGHTS.genus;
@@ -55,8 +68,24 @@ export function isContrastingTerm(headword: Entry, { candidate, link }: ScoredCa
     isPeer &&
     areWidelyTranslated &&
     candidate.sharedLanguageCount <= 1 &&
-    (candidate.vectorCosine ?? 0) >= MIN_CONTRAST_COSINE
+    (candidate.vectorCosine ?? 0) >= (isPerson ? MIN_PERSON_CONTRAST_COSINE : MIN_CONTRAST_COSINE)
   );
+}
+
+/** Returns the antonyms of the headword's close synonyms: "dawn" for "dusk", through "sunset". */
+export function findSynonymAntonyms(candidates: Candidate[]): Set<Entry> {
+  const opposingStrengths = new Map<string, number>();
+  for (const { entry, directStrength } of candidates) {
+    if (directStrength >= MIN_CLOSE_SYNONYM_STRENGTH) {
+      entry.antonyms.forEach((antonym) =>
+        raiseToMaximum(opposingStrengths, antonym, directStrength)
+      );
+    }
+  }
+  const antonyms = candidates.filter(
+    ({ entry, directStrength }) => directStrength < (opposingStrengths.get(entry.term) ?? 0)
+  );
+  return new Set(antonyms.map(({ entry }) => entry));
 }
 
 /** Recognizes the opposites of one headword at a time. */
@@ -70,8 +99,8 @@ export class OppositeDetector {
     this.antonymNeighbors = new SparseAccumulator(graph.entries.length);
   }
 
-  /** Collects the antonyms of `senseSynsets`, which are the senses of the next headword. */
-  setSenses(headword: Entry, senseSynsets: Synset[]): void {
+  /** Collects the antonyms of `headword`, of its senses `senseSynsets` and of its derivations. */
+  setHeadword(headword: Entry, senseSynsets: Synset[]): void {
     const { synsets, links, neighbors } = this.graph;
     this.antonymIds.clear();
     this.indirectAntonymIds.clear();
@@ -105,10 +134,10 @@ export class OppositeDetector {
     if (this.antonymIds.has(entry.id)) {
       return true;
     }
-    const isSuspect =
+    const isPossibleAntonym =
       this.indirectAntonymIds.has(entry.id) || areMorphologicalOpposites(headword.term, entry.term);
     // "invaluable" and "valuable" look like opposites, but translations show that they are not.
-    if (isSuspect && directStrength < 0.4) {
+    if (isPossibleAntonym && directStrength < 0.4) {
       return true;
     }
     return this.computeAntonymCosine(entry) > neighborCosine;
@@ -128,9 +157,7 @@ export class OppositeDetector {
   /** Returns the antonyms of the synset's cluster head or hypernym, and the synsets under them. */
   private findIndirectAntonyms(synset: Synset): Synset[] {
     const { synsets } = this.graph;
-    const isAdjective = synset.pos === "adj";
-    const parentSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hypernym;
-    const childSymbol = isAdjective ? POINTER_SYMBOLS.similar : POINTER_SYMBOLS.hyponym;
+    const { parentSymbol, childSymbol } = getHierarchySymbols(synset.pos);
     return [synset, ...getRelatedSynsets(synsets, synset, parentSymbol)]
       .flatMap((source) => getRelatedSynsets(synsets, source, POINTER_SYMBOLS.antonym))
       .flatMap((antonym) => [antonym, ...getRelatedSynsets(synsets, antonym, childSymbol)]);

@@ -3,7 +3,7 @@ import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { addFunctionWordGroups } from "../senses/function-word-groups";
 import type { SenseGroup, SenseGroups } from "../senses/sense-group";
 import { computeSum } from "../utils/collections";
-import { keepOutOfBold } from "./bold-rows";
+import { demoteIneligibleRows } from "./bold-rows";
 
 const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_COUNT = 12;
@@ -25,7 +25,7 @@ export function removeTermsWithoutResults(
         // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
         group.terms = isProfane
           ? terms
-          : keepOutOfBold(terms, ({ term }) => !offensiveTerms.isProfanity(term));
+          : demoteIneligibleRows(terms, ({ term }) => !offensiveTerms.isProfanity(term));
       }
       if (headwordGroups.every((group) => group.terms.length === 0)) {
         groups.delete(headword);

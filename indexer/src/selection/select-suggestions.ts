@@ -7,8 +7,9 @@ import { raiseToMaximum } from "../utils/collections";
 import { getZipf } from "../vocabulary/entry-frequencies";
 import type { Entry } from "../vocabulary/vocabulary";
 import { isUsefulAnalogy } from "./analogies";
-import { compareByFit, keepOutOfBold } from "./bold-rows";
+import { compareByFit, demoteIneligibleRows } from "./bold-rows";
 import type { ExclusionTest } from "./exclusions";
+import { isMisleading } from "./misleading-terms";
 import { removeSecondSpellings } from "./word-forms";
 
 export interface SelectedCandidate extends ScoredCandidate {
@@ -16,12 +17,15 @@ export interface SelectedCandidate extends ScoredCandidate {
 }
 
 const MAX_SUGGESTION_COUNT = 140;
+/** Only synonyms are listed past this rank. A less probable meaning has a lower limit. */
+const ANALOGY_RANK_LIMIT = 55;
 /** A term is repeated in another group only with this share of its best fit. */
 const MIN_REPEATED_FIT_SHARE = 0.5;
 const ANALOGY_DISCOUNT = 0.75;
 const GENERIC_DISCOUNT = 0.6;
+const MISLEADING_DISCOUNT = 0.3;
 
-const MIN_COMMON_ZIPF = 2.5;
+const MIN_COMMON_ZIPF = 2.2;
 const MIN_COMMON_LANGUAGE_COUNT = 3;
 const MIN_COMMON_CLASS_SHARE = 0.05;
 const MIN_MAIN_PROBABILITY = 0.2;
@@ -44,7 +48,9 @@ function isSynonym({ relation }: SelectedCandidate): boolean {
 function applyDiscounts(scored: ScoredCandidate, relation: Relation): SelectedCandidate {
   const { candidate, link, isListed, acceptance } = scored;
   const discount =
-    (relation === "analogy" ? ANALOGY_DISCOUNT : 1) * (isGeneric(scored) ? GENERIC_DISCOUNT : 1);
+    (relation === "analogy" ? ANALOGY_DISCOUNT : 1) *
+    (isGeneric(scored) ? GENERIC_DISCOUNT : 1) *
+    (isMisleading(scored) ? MISLEADING_DISCOUNT : 1);
   return { candidate, link, isListed, acceptance, relation, fit: scored.fit * discount };
 }
 
@@ -76,13 +82,16 @@ export function selectSuggestions(
       const isUseful =
         relation === "synonym" ||
         (!shownEntries.has(entry) && isUsefulAnalogy(scored, mainProbability));
-      const belongsHere =
+      const fitsCluster =
         scored.isListed || scored.fit >= MIN_REPEATED_FIT_SHARE * bestFits.get(entry)!;
-      if (isUseful && belongsHere && !isExcluded(scored, cluster.seeds)) {
+      if (isUseful && fitsCluster && !isExcluded(scored, cluster.seeds)) {
         usable.push(applyDiscounts(scored, relation));
       }
     }
-    return removeSecondSpellings(usable.sort(compareByFit));
+    const analogyRankLimit = ANALOGY_RANK_LIMIT * Math.sqrt(cluster.probability);
+    return removeSecondSpellings(usable.sort(compareByFit)).filter(
+      (selected, rank) => isSynonym(selected) || rank < analogyRankLimit
+    );
   }
 
   return clusters.map((cluster, clusterIndex) => {
@@ -91,7 +100,7 @@ export function selectSuggestions(
       isCommonWord(headword) && (isFirst || cluster.probability >= MIN_MAIN_PROBABILITY);
     const usable = findUsableCandidates(cluster, isMain ? cluster.probability : 0);
     const allowsBoldAnalogies = isMain && (isFirst || usable.some(isSynonym));
-    const ordered = allowsBoldAnalogies ? usable : keepOutOfBold(usable, isSynonym);
+    const ordered = allowsBoldAnalogies ? usable : demoteIneligibleRows(usable, isSynonym);
     // A term without synonyms shows its closest related term rather than nothing.
     const needsFallback = ordered.length === 0 && isFirst && headword.isSuggestible;
     const candidates = needsFallback ? usable.slice(0, 1) : ordered.slice(0, MAX_SUGGESTION_COUNT);

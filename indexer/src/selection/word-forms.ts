@@ -2,6 +2,7 @@ import { foldTerm } from "@akin/contract";
 
 import { getInflectedForms, isIrregularForm } from "../lexicon/inflections";
 import type { Candidate } from "../ranking/candidates";
+import { raiseToMaximum } from "../utils/collections";
 import { memoize } from "../utils/memoize";
 import type { Entry } from "../vocabulary/vocabulary";
 
@@ -50,7 +51,7 @@ const getEntryInflections = memoize((entry: Entry) => getInflectedForms(entry.te
 
 function isInflectionOf(form: Entry, lemma: Entry): boolean {
   const isPossible =
-    form.term.startsWith(lemma.term.slice(0, 2)) || isIrregularForm(form.term, form.pos);
+    form.term.startsWith(lemma.term.slice(0, 2)) || isIrregularForm(form.words[0], form.pos);
   return isPossible && getEntryInflections(lemma).includes(form.term);
 }
 
@@ -77,7 +78,7 @@ export function findTruncatedVerbs(candidates: Candidate[]): Set<Entry> {
   for (const { entry, directStrength } of candidates) {
     if (entry.pos === "verb" && TRAILING_PREPOSITION.test(entry.term)) {
       const verb = entry.term.replace(TRAILING_PREPOSITION, "");
-      phraseStrengths.set(verb, Math.max(directStrength, phraseStrengths.get(verb) ?? 0));
+      raiseToMaximum(phraseStrengths, verb, directStrength);
     }
   }
   const truncated = candidates.filter(

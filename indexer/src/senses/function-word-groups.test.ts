@@ -24,7 +24,7 @@ test("a set joins the adverb group with the same meaning", () => {
   expect(groups.map(listTerms)).toEqual([["yet", "still", "but"]]);
 });
 
-test("a conjunction takes its terms back from the adverb", () => {
+test("a conjunction removes its terms from the adverb group", () => {
   const groups = addSet("but", ["only", "yet", "however"]).get("but");
 
   expect(groups.map(listTerms)).toEqual([["only"], ["yet", "however", "still"]]);

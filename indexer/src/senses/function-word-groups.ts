@@ -72,7 +72,7 @@ function combineGroups(
       rankedGroup.terms = combineTerms(rankedGroup.terms, setGroup.terms);
       continue;
     }
-    // Translations of the conjunction "but" leak into the adverb, which is all that WordNet has.
+    // Translations of the conjunction "but" are attributed to the adverb, which is all that WordNet has.
     if (rankedGroup) {
       rankedGroup.terms = rankedGroup.terms.filter(({ term }) => !hasTerm(setGroup, term));
     }

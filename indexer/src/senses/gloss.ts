@@ -1,6 +1,6 @@
 import { isStopWord } from "../lexicon/stop-words";
 
-const MIN_LENGTH = 24;
+const MIN_LENGTH = 30;
 const PREFERRED_LENGTH = 60;
 const MAX_LENGTH = 90;
 

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { buildGroup, listTerms } from "../testing/builders";
-import { mergeLookalikeGroups } from "./merge-groups";
+import { mergeSimilarGroups } from "./merge-groups";
 
 test("a group whose bold terms mostly repeat an earlier group's joins it", () => {
   const groups = [
@@ -9,7 +9,7 @@ test("a group whose bold terms mostly repeat an earlier group's joins it", () =>
     buildGroup("quit", ["stop", "cease", "halt"]),
   ];
 
-  expect(mergeLookalikeGroups(groups).map(listTerms)).toEqual([["stop", "cease", "end", "halt"]]);
+  expect(mergeSimilarGroups(groups).map(listTerms)).toEqual([["stop", "cease", "end", "halt"]]);
 });
 
 test("groups with one gloss merge", () => {
@@ -17,7 +17,7 @@ test("groups with one gloss merge", () => {
     buildGroup("terribly", terms, { gloss: "Extremely" })
   );
 
-  expect(mergeLookalikeGroups(groups)).toHaveLength(1);
+  expect(mergeSimilarGroups(groups)).toHaveLength(1);
 });
 
 test("groups with different bold terms stay apart", () => {
@@ -26,5 +26,5 @@ test("groups with different bold terms stay apart", () => {
     buildGroup("quit", ["resign", "leave", "stop"]),
   ];
 
-  expect(mergeLookalikeGroups(groups)).toHaveLength(2);
+  expect(mergeSimilarGroups(groups)).toHaveLength(2);
 });

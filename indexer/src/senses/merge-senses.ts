@@ -33,7 +33,7 @@ function computeSimilarities(senses: ScoredSense[]): number[][] {
 }
 
 /** Clusters the indexes of `similarities` by average linkage, weighted by `weights`. */
-export function clusterByAverageLinkage(similarities: number[][], weights: number[]): number[][] {
+function clusterByAverageLinkage(similarities: number[][], weights: number[]): number[][] {
   const clusters = weights.map((_, index) => [index]);
 
   function computeLinkage(first: number[], second: number[]): number {

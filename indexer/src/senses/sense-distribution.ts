@@ -6,7 +6,7 @@ import { computeSum } from "../utils/collections";
 import type { SenseLink, SenseProfile } from "./sense-profiles";
 
 /** The sense distribution of the dictionary evidence counts as this many tagged occurrences. */
-const MIN_EVIDENCE_COUNT = 4;
+const MIN_EVIDENCE_COUNT = 10;
 const EVIDENCE_SHARE = 0.35;
 /** How strongly a pivot's sense distribution is smoothed toward the headword's. */
 const PIVOT_SMOOTHING = 0.1;

@@ -49,7 +49,7 @@ export interface SenseProfile {
   links: SenseLink[];
 }
 
-/** Hyponyms are many, so together they weigh no more than this. */
+/** Caps the total weight of a synset's hyponyms, whose number its pointer count approximates. */
 const MAX_HYPONYM_WEIGHT = 1.5;
 const MIN_TERM_WEIGHT = 0.04;
 

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { compareByRelevance } from "@akin/contract";
 import type { SenseRecord } from "@akin/contract/index-files";
 
+import { memoize } from "../utils/memoize";
 import type { SenseGroup } from "./sense-group";
 
 const ID_LENGTH = 12;
@@ -13,12 +14,9 @@ const BEST_FIT = 0.65;
 /** Fits fall steeply; this spreads them over the relevance bar. */
 const SCORE_EXPONENT = 0.4;
 
-export function getSenseId({ headword, pos, key }: SenseGroup): string {
-  return createHash("sha256")
-    .update(`${headword}\n${pos}\n${key}`)
-    .digest("hex")
-    .slice(0, ID_LENGTH);
-}
+export const getSenseId = memoize(({ headword, pos, key }: SenseGroup) =>
+  createHash("sha256").update(`${headword}\n${pos}\n${key}`).digest("hex").slice(0, ID_LENGTH)
+);
 
 function computeScore(fit: number, relativeUsage: number): number {
   const score = Math.min(1, (fit * relativeUsage ** USAGE_EXPONENT) / BEST_FIT) ** SCORE_EXPONENT;
@@ -34,8 +32,9 @@ export function buildSenseRecords(groups: SenseGroup[]): SenseRecord[] {
     gloss: group.gloss,
     suggestions: group.terms
       .map((groupTerm) => ({
-        ...groupTerm,
         term: groupTerm.displayText,
+        relation: groupTerm.relation,
+        register: groupTerm.register,
         score: computeScore(groupTerm.fit, group.usageWeight / groups[0].usageWeight),
       }))
       .sort(compareByRelevance)

@@ -9,6 +9,7 @@ import {
 import type { Synset } from "../lexicon/wordnet";
 import type { Candidate } from "../ranking/candidates";
 import { findMaximum } from "../utils/collections";
+import { getOrderWeight } from "../utils/order-weight";
 import type { Entry, EntryMeaning } from "../vocabulary/vocabulary";
 
 /** One meaning of a headword before merging, anchored to a WordNet synset. */
@@ -27,7 +28,7 @@ type TermWeights = Map<number, number>;
 
 const MAX_BORROWED_SENSES = 3;
 const BORROWING_CANDIDATE_COUNT = 6;
-/** A more weakly linked term is too uncertain to lend its meaning. */
+/** A more weakly linked term is too uncertain to supply a synset. */
 const MIN_BORROWING_STRENGTH = 0.1;
 /** A further borrowed sense needs this share of the first one's match. */
 const MIN_FURTHER_MATCH_SHARE = 0.6;
@@ -101,7 +102,9 @@ export function borrowSeeds(graph: LexicalGraph, candidates: Candidate[]): Sense
 /** Attaches `meaning` to the seed that it describes, or adds a borrowed seed for it. */
 function addLexiconMeaning(graph: LexicalGraph, seeds: SenseSeed[], meaning: EntryMeaning): void {
   const { equivalentIds } = meaning;
-  const terms: TermWeights = new Map(equivalentIds.map((id, index) => [id, 1 / (1 + 0.3 * index)]));
+  const terms: TermWeights = new Map(
+    equivalentIds.map((id, index) => [id, getOrderWeight(index, 0.3)])
+  );
   const getMatch = (seed: SenseSeed): number =>
     computeMatch(graph.links.wordNet, seed.synset, terms);
   const bestSeed = findMaximum(seeds, getMatch);

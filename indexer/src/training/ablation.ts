@@ -3,7 +3,7 @@ import { createIndexThesaurus } from "../evaluation/index-reader";
 import { measureRanking, type RankingMetrics } from "../evaluation/metrics";
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { readOffensiveTerms } from "../lexicon/offensive-terms";
-import { EntryRanker } from "../ranking/entry-ranker";
+import { EntryRanker } from "../pipeline/entry-ranker";
 import { FEATURE_FAMILIES, type FeatureFamily } from "../ranking/features";
 import { selectGroups } from "../selection/select-groups";
 import { buildSenseRecords } from "../senses/sense-records";

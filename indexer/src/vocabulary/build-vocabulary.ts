@@ -1,10 +1,11 @@
-import { assignTermRegisters } from "../labels/term-register";
+import { assignTermRegisters } from "./term-register";
 import { readWordFrequencies, type WordFrequencies } from "../lexicon/frequencies";
 import { buildReadingsByForm, type Reading } from "../lexicon/lemmatizer";
 import { readRegisterLexicon } from "../lexicon/register-lexicon";
 import { readWordNet, type WordNet } from "../lexicon/wordnet";
 import { readGcideLabels } from "../tables/gcide-label-table";
 import { readThesaurus, type ThesaurusLists } from "../tables/thesaurus-table";
+import { assignAntonyms } from "./antonyms";
 import { addDictionaryEntries } from "./dictionary-entries";
 import { assignFrequencies } from "./entry-frequencies";
 import { addLexiconEntries } from "./lexicon-entries";
@@ -37,6 +38,7 @@ export function buildVocabulary(): { lexicon: Lexicon; linkSources: LinkSources 
   addWordNetEntries(vocabulary, wordNet, frequencies);
   addLexiconEntries(vocabulary, readRegisterLexicon());
   addDictionaryEntries(vocabulary, pivots, new Set(thesaurus.terms));
+  assignAntonyms(vocabulary, wordNet);
   assignFrequencies(vocabulary, frequencies);
   assignTermRegisters(vocabulary, pivots.terms, readGcideLabels());
   return {

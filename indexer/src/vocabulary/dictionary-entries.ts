@@ -78,11 +78,11 @@ export function resolveSpelling(
     return entry;
   }
   const variant = vocabulary.findVariantEntries(term, pos).at(0);
-  // "rosé" is not a spelling of "rose", and "be long" is not one of "belong".
+  // "rosé" is no spelling of "rose", nor "be long" of "belong", nor "can't" of "cant".
   const isAccented = removeDiacritics(term) !== term;
   const isDistinct = isAccented
     ? isListedWord(removeDiacritics(term))
-    : /^(?:be|a|to) /.test(term) && variant?.words.length === 1;
+    : /^(?:be|a|to) |'/.test(term) && variant?.words.length === 1;
   if (!variant || isDistinct) {
     return undefined;
   }

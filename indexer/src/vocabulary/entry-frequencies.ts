@@ -3,7 +3,7 @@ import { getInflectedForms } from "../lexicon/inflections";
 import { appendToList, computeSum } from "../utils/collections";
 import type { Entry, Vocabulary } from "./vocabulary";
 
-export function getTagCount(entry: Entry): number {
+function getTagCount(entry: Entry): number {
   return computeSum(entry.senses.map((sense) => sense.tagCount));
 }
 

@@ -3,6 +3,7 @@ import { WORD_CLASSES, type WordClass } from "../lexicon/wordnet";
 import { ALIGNMENT_LANGUAGES, readAlignments } from "../tables/alignment-table";
 import { DICTIONARIES, type DictionarySense, readDictionary } from "../tables/dictionary-table";
 import { addToTotal, appendToList, findMaximum } from "../utils/collections";
+import { getOrderWeight } from "../utils/order-weight";
 import { countLabels, type SourceTerm, SourceTerms } from "./source-terms";
 
 export interface PivotMember {
@@ -25,12 +26,8 @@ export interface PivotSources {
 const SENSE_ORDER_DECAY = 0.25;
 const TERM_ORDER_DECAY = 0.2;
 
-function getOrderWeight(index: number, decay: number): number {
-  return 1 / (1 + decay * index);
-}
-
 /** Gives each member without a word class the class that the whole group most likely has. */
-export function inferWordClasses(members: PivotWord): PivotWord {
+function inferWordClasses(members: PivotWord): PivotWord {
   if (members.every((member) => member.pos !== null)) {
     return members;
   }

@@ -22,6 +22,8 @@ export interface Entry {
   words: string[];
   /** Empty for a term outside WordNet. */
   senses: WordSense[];
+  /** The opposites of the term, in any word class. */
+  antonyms: string[];
   meanings: EntryMeaning[];
   /** The register in the senses for which no source gives another. */
   register: Register;
@@ -37,7 +39,7 @@ export interface Entry {
 }
 
 /** The key that all spellings of `term` share, whatever their dialect, hyphens and accents. */
-export function getSpellingKey(term: string): string {
+function getSpellingKey(term: string): string {
   return foldTerm(convertToAmerican(term));
 }
 
@@ -55,6 +57,7 @@ export class Vocabulary {
       pos,
       words: term.split(/[ -]/),
       senses: [],
+      antonyms: [],
       meanings: [],
       register: "neutral",
       isSuggestible: true,

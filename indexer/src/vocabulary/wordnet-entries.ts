@@ -10,6 +10,7 @@ import {
   type WordNet,
   type WordSense,
 } from "../lexicon/wordnet";
+import { computeSum } from "../utils/collections";
 import type { Vocabulary } from "./vocabulary";
 
 /** Capitalized words such as "Christmas" are kept from this Zipf frequency up. */
@@ -47,7 +48,7 @@ function chooseSpelling(lemma: string, senses: WordSense[], zipf: number): strin
 
 /** Lower is preferred among the spellings of one term. */
 function getSpellingPenalty(lemma: string, senses: WordSense[]): number {
-  const tagCount = senses.reduce((sum, sense) => sum + sense.tagCount, 0);
+  const tagCount = computeSum(senses.map((sense) => sense.tagCount));
   const dialectPenalty = convertToAmerican(lemma) === lemma ? 0 : 100;
   return dialectPenalty + (isListedWord(lemma) ? 0 : 2) - Math.log1p(tagCount + senses.length);
 }

@@ -11,6 +11,7 @@ import {
 import { appendToList } from "../../utils/collections";
 import { countWords } from "../../utils/count-words";
 import { getTranslationKey } from "../../translations/translation-key";
+import { getOrderWeight } from "../../utils/order-weight";
 
 /** A part of speech, or "name" where the English term is capitalized. */
 export type TermClass = PartOfSpeech | "name";
@@ -70,10 +71,6 @@ const ORDER_DECAYS: Record<Dictionary["direction"], OrderDecay> = {
   both: { sense: 0.1, english: 0.25, foreign: 0.25 },
 };
 
-export function decayByIndex(index: number, rate: number): number {
-  return 1 / (1 + rate * index);
-}
-
 function getLabelFactor(term: LabelledTerm, factors: Partial<Record<UsageLabel, number>>): number {
   return term.labels.reduce((lowest, label) => Math.min(lowest, factors[label] ?? 1), 1);
 }
@@ -98,11 +95,11 @@ export function addDirectLinks(
     const key = getTranslationKey(english.text);
     const termClass = english.text === english.text.toLowerCase() ? sense.pos : "name";
     const englishWeight =
-      decayByIndex(sense.senseIndex, decay.sense) *
-      decayByIndex(englishIndex, decay.english) *
+      getOrderWeight(sense.senseIndex, decay.sense) *
+      getOrderWeight(englishIndex, decay.english) *
       (isIdiom(english, sense) ? IDIOM_FACTOR : getLabelFactor(english, ENGLISH_LABEL_FACTORS));
     for (const [foreignIndex, foreign] of sense.foreign.entries()) {
-      const weight = englishWeight * decayByIndex(foreignIndex, decay.foreign);
+      const weight = englishWeight * getOrderWeight(foreignIndex, decay.foreign);
       const registerFactor = getLabelFactor(foreign, FOREIGN_LABEL_FACTORS);
       appendToList(links, key, { foreign: foreign.text, termClass, weight, registerFactor });
     }

@@ -30,7 +30,7 @@ export function mergeSpellings(translationsByTerm: TranslationTable): Translatio
   return table;
 }
 
-export function computeTranslationTable(sources: TranslationSources): TranslationTable {
+function computeTranslationTable(sources: TranslationSources): TranslationTable {
   const wordNet = readWordNet();
   const terms = collectTranslatedTerms(
     [...wordNet.sensesByLemma.keys()],

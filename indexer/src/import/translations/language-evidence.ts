@@ -7,7 +7,7 @@ import { createTermCorrector, type TermCorrector } from "./term-corrections";
 import { indexAlignments, type ParallelTextEvidence } from "./parallel-text-evidence";
 import { buildRoutes, countTargetTerms, selectDictionariesTo } from "./routes";
 import type { TranslationSources } from "./translation-sources";
-import { triangulate, type Triangulations } from "./triangulate";
+import { triangulateTranslations, type Triangulations } from "./triangulate";
 
 /** What the dictionaries say about one term of the target language. */
 export interface ForeignTerm {
@@ -88,7 +88,7 @@ function triangulateKeys(
 ): Triangulations {
   const dictionaries = selectDictionariesTo(language, sources.bridgeDictionaries);
   const routes = buildRoutes(dictionaries, sources.directLinksByLanguage);
-  const entries = [...keys].map((key) => [key, triangulate(key, routes)] as const);
+  const entries = [...keys].map((key) => [key, triangulateTranslations(key, routes)] as const);
   return new Map(entries.filter(([, translations]) => translations.length > 0));
 }
 

@@ -1,6 +1,7 @@
 import { addToTotal, appendToList } from "../../utils/collections";
 import type { BridgeDictionary } from "./bridge-dictionaries";
-import { decayByIndex, type DirectLinks } from "./direct-links";
+import { getOrderWeight } from "../../utils/order-weight";
+import type { DirectLinks } from "./direct-links";
 import type { BridgeLink, Route } from "./triangulate";
 
 const SENSE_DECAY_RATE = 0.3;
@@ -44,7 +45,7 @@ export function buildRoutes(
         appendToList(bridgeLinks, source, {
           target,
           pos,
-          weight: decayByIndex(senseIndex, SENSE_DECAY_RATE),
+          weight: getOrderWeight(senseIndex, SENSE_DECAY_RATE),
         });
       }
     }

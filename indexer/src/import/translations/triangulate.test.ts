@@ -2,7 +2,7 @@ import type { PartOfSpeech } from "@akin/contract";
 import { expect, test } from "vitest";
 
 import { createLink, createLinks } from "./test-links";
-import { type Route, triangulate } from "./triangulate";
+import { type Route, triangulateTranslations } from "./triangulate";
 
 function createRoute(
   intermediates: string[],
@@ -17,22 +17,27 @@ function createRoute(
 
 test("returns a term on which two languages agree", () => {
   const routes = [createRoute(["Schloss"], "serrure"), createRoute(["lukko"], "serrure")];
-  expect(triangulate("lock", routes)).toEqual([
+  expect(triangulateTranslations("lock", routes)).toEqual([
     { foreign: "serrure", termClass: "noun", support: 2 },
   ]);
 });
 
 test("rejects terms on which the languages disagree", () => {
   expect(
-    triangulate("lock", [createRoute(["Schloss"], "château"), createRoute(["lukko"], "serrure")])
+    triangulateTranslations("lock", [
+      createRoute(["Schloss"], "château"),
+      createRoute(["lukko"], "serrure"),
+    ])
   ).toEqual([]);
 });
 
 test("counts two words of one language as one language", () => {
-  expect(triangulate("lock", [createRoute(["Schloss", "Verschluss"], "serrure")])).toEqual([]);
+  expect(
+    triangulateTranslations("lock", [createRoute(["Schloss", "Verschluss"], "serrure")])
+  ).toEqual([]);
 });
 
 test("ignores a path whose part of speech changes", () => {
   const routes = [createRoute(["slot"], "fermer", "verb"), createRoute(["lås"], "fermer", "verb")];
-  expect(triangulate("lock", routes)).toEqual([]);
+  expect(triangulateTranslations("lock", routes)).toEqual([]);
 });

@@ -65,7 +65,7 @@ function collectAgreements(key: string, routes: Route[]): Map<string, Agreement>
 }
 
 /** Returns the target terms that two or more `routes` reach from `key`, best supported first. */
-export function triangulate(key: string, routes: Route[]): TriangulatedTranslation[] {
+export function triangulateTranslations(key: string, routes: Route[]): TriangulatedTranslation[] {
   return [...collectAgreements(key, routes)]
     .filter(([, { weightsByRoute }]) => weightsByRoute.size >= MIN_LANGUAGE_COUNT)
     .map(([foreign, { weightsByRoute, weightsByClass }]) => ({

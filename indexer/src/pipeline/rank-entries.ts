@@ -3,9 +3,9 @@ import { createSharedIntegers } from "../evidence/shared-arrays";
 import { readOffensiveTerms } from "../lexicon/offensive-terms";
 import type { SenseGroup, SenseGroups } from "../senses/sense-group";
 import { appendToList } from "../utils/collections";
-import { runWorker } from "../workers/run-worker";
+import { runWorker } from "./run-worker";
 import { EntryRanker } from "./entry-ranker";
-import type { Network } from "./network";
+import type { Network } from "../ranking/network";
 
 const BATCH_SIZE = 200;
 
@@ -46,7 +46,7 @@ export async function rankAllEntries(
 ): Promise<SenseGroups> {
   const job: RankingJob = { graph, network, nextEntryId: createSharedIntegers(1) };
   const workerBatches = runWorker<RankedBatch[]>(
-    new URL("../workers/ranking-worker.ts", import.meta.url),
+    new URL("./ranking-worker.ts", import.meta.url),
     job
   );
   const batches = [...rankClaimedEntries(job, reportProgress), ...(await workerBatches)];

@@ -3,8 +3,8 @@ import type { Register } from "@akin/contract";
 import type { UsageLabel } from "../tables/dictionary-table";
 import type { GcideLabel } from "../tables/gcide-label-table";
 import { computeSum } from "../utils/collections";
-import type { SourceTerm, SourceTerms } from "../vocabulary/source-terms";
-import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
+import type { SourceTerm, SourceTerms } from "./source-terms";
+import type { Entry, Vocabulary } from "./vocabulary";
 
 const LABELS_BY_REGISTER: [Register, UsageLabel[]][] = [
   ["slang", ["slang", "vulgar"]],

@@ -1,5 +1,5 @@
 import { parentPort, workerData } from "node:worker_threads";
 
-import { rankClaimedEntries } from "../ranking/rank-entries";
+import { rankClaimedEntries } from "./rank-entries";
 
 parentPort!.postMessage(rankClaimedEntries(workerData));

@@ -5,14 +5,14 @@ import { ExclusionRules } from "../selection/exclusions";
 import { BOLD_ROW_COUNT } from "../selection/bold-rows";
 import { type SelectedCandidate, selectSuggestions } from "../selection/select-suggestions";
 import { formatGloss } from "../senses/gloss";
-import { mergeLookalikeGroups } from "../senses/merge-groups";
+import { mergeSimilarGroups } from "../senses/merge-groups";
 import { mergeSenses, type SenseCluster } from "../senses/merge-senses";
 import type { SenseGroup } from "../senses/sense-group";
 import { getUsageWeight } from "../vocabulary/entry-frequencies";
 import type { Entry } from "../vocabulary/vocabulary";
-import { HeadwordAnalyzer } from "./headword-analyzer";
-import type { Network } from "./network";
-import { scoreSenses } from "./score-senses";
+import { HeadwordAnalyzer } from "../ranking/headword-analyzer";
+import type { Network } from "../ranking/network";
+import { scoreSenses } from "../ranking/score-senses";
 
 /** Runs the stages from candidates to labelled sense groups, for one entry at a time. */
 export class EntryRanker {
@@ -28,7 +28,7 @@ export class EntryRanker {
     this.exclusionRules = new ExclusionRules(graph, offensiveTerms);
   }
 
-  findClusters(headword: Entry): SenseCluster<SelectedCandidate>[] {
+  private findClusters(headword: Entry): SenseCluster<SelectedCandidate>[] {
     const analysis = this.analyzer.analyzeHeadword(headword);
     const senses = scoreSenses(analysis, this.network);
     return selectSuggestions(
@@ -42,7 +42,7 @@ export class EntryRanker {
     const groups = this.findClusters(headword)
       .filter((cluster) => cluster.candidates.length > 0)
       .map((cluster) => this.labelCluster(headword, cluster));
-    return mergeLookalikeGroups(groups);
+    return mergeSimilarGroups(groups);
   }
 
   private labelCluster(headword: Entry, cluster: SenseCluster<SelectedCandidate>): SenseGroup {

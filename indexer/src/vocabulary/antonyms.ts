@@ -1,0 +1,31 @@
+import { readLexiconFile, splitTermList } from "../lexicon/lexicon-file";
+import { POINTER_SYMBOLS, type WordNet } from "../lexicon/wordnet";
+import type { Vocabulary } from "./vocabulary";
+
+function listWordNetPairs({ synsets }: WordNet): [string, string][] {
+  return synsets.flatMap(({ members, pointers }) =>
+    pointers
+      .filter(({ symbol }) => symbol === POINTER_SYMBOLS.antonym)
+      .map(({ sourceMemberIndex, targetId, targetMemberIndex }): [string, string] => [
+        members[sourceMemberIndex],
+        synsets[targetId].members[targetMemberIndex],
+      ])
+  );
+}
+
+function readLexiconPairs(): [string, string][] {
+  return readLexiconFile("opposites.tsv").flatMap(([term, opposites]) =>
+    splitTermList(opposites).map((opposite): [string, string] => [term, opposite])
+  );
+}
+
+/** Gives each entry the opposites of its term, from WordNet and from the model-labelled lexicon. */
+export function assignAntonyms(vocabulary: Vocabulary, wordNet: WordNet): void {
+  for (const pair of [...listWordNetPairs(wordNet), ...readLexiconPairs()]) {
+    const [firstEntries, secondEntries] = pair.map((term) =>
+      vocabulary.findEntries(term.toLowerCase())
+    );
+    firstEntries.forEach((entry) => entry.antonyms.push(...secondEntries.map(({ term }) => term)));
+    secondEntries.forEach((entry) => entry.antonyms.push(...firstEntries.map(({ term }) => term)));
+  }
+}
