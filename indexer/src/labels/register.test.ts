@@ -9,11 +9,12 @@ const wheels = buildEntry("wheels", {
   meanings: [{ register: "slang", scope: "sense", equivalentIds: [CAR_ID, VEHICLE_ID] }],
 });
 
-function label(entry, senseEntryIds = []) {
+function label(entry, [headwordId, ...leadingIds] = []) {
   const context = {
     synsets: entry.senses.map(({ synset }) => synset),
     offensiveTerms: new OffensiveTerms([["damn", "profanity"]]),
-    senseEntryIds,
+    headwordId,
+    leadingIds: new Set(leadingIds),
   };
   return getRegister(buildScored(buildCandidate(entry)), context);
 }

@@ -4,8 +4,8 @@ import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { findSynsetUsage, type SynsetUsage } from "../lexicon/synset-usage";
 import type { Synset } from "../lexicon/wordnet";
 import type { ScoredCandidate } from "../ranking/score-senses";
-import { findMaximum } from "../utils/collections";
-import type { Entry } from "../vocabulary/vocabulary";
+import { computeSum, findMaximum } from "../utils/collections";
+import type { Entry, EntryMeaning } from "../vocabulary/vocabulary";
 
 const REGISTER_BY_USAGE: Record<SynsetUsage, Register> = {
   offensive: "slang",
@@ -24,23 +24,23 @@ const MAX_UNIFORM_SENSE_COUNT = 5;
 export interface RegisterContext {
   synsets: Synset[];
   offensiveTerms: OffensiveTerms;
-  /** Identifies the sense: the entry id of the headword, then those of its leading suggestions. */
-  senseEntryIds: number[];
+  headwordId: number;
+  /** Identifies the sense: the entry ids of its leading suggestions. */
+  leadingIds: Set<number>;
 }
 
-function findLexiconRegister(entry: Entry, senseEntryIds: number[]): Register | undefined {
-  const matches = entry.meanings
-    .map(({ register, scope, equivalentIds }) => {
-      const sharedIds = equivalentIds.filter((id) => senseEntryIds.includes(id));
-      // One shared suggestion can be chance; the headword itself counts twice.
-      return {
-        register,
-        scope,
-        overlap: sharedIds.length + Number(sharedIds.includes(senseEntryIds[0])),
-      };
-    })
-    .filter(({ scope, overlap }) => scope === "all" || overlap >= MIN_MEANING_OVERLAP);
-  return findMaximum(matches, ({ overlap }) => overlap)?.register;
+/** One shared suggestion can be chance, so the headword itself counts twice. */
+function computeOverlap({ equivalentIds }: EntryMeaning, context: RegisterContext): number {
+  return computeSum(
+    equivalentIds.map((id) => (id === context.headwordId ? 2 : Number(context.leadingIds.has(id))))
+  );
+}
+
+function findLexiconRegister(entry: Entry, context: RegisterContext): Register | undefined {
+  const matches = entry.meanings.filter(
+    (meaning) => meaning.scope === "all" || computeOverlap(meaning, context) >= MIN_MEANING_OVERLAP
+  );
+  return findMaximum(matches, (meaning) => computeOverlap(meaning, context))?.register;
 }
 
 function findWordNetRegister(
@@ -59,7 +59,7 @@ export function getRegister(scored: ScoredCandidate, context: RegisterContext): 
     return "slang";
   }
   const register =
-    findLexiconRegister(entry, context.senseEntryIds) ??
+    findLexiconRegister(entry, context) ??
     findWordNetRegister(scored, context.synsets) ??
     entry.register;
   const isCommonInSpeech =

@@ -51,7 +51,8 @@ export class EntryRanker {
     const registerContext = {
       synsets: this.graph.synsets,
       offensiveTerms: this.offensiveTerms,
-      senseEntryIds: [headword.id, ...leadingCandidates.map(({ candidate }) => candidate.entry.id)],
+      headwordId: headword.id,
+      leadingIds: new Set(leadingCandidates.map(({ candidate }) => candidate.entry.id)),
     };
     return {
       headword: headword.term,

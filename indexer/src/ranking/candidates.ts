@@ -25,13 +25,25 @@ export interface Candidate {
 }
 
 const MIN_CANDIDATE_LIMIT = 8;
-const MAX_CANDIDATE_LIMIT = 240;
+const MAX_CANDIDATE_LIMIT = 200;
+const MAX_RARE_LANGUAGE_COUNT = 5;
+const MAX_RARE_ZIPF = 2.2;
 const MIN_PRIORITY = 0.1;
 const MIN_INDIRECT_PRIORITY = 0.55;
 /** A weaker neighbor does not pass its own neighbors on. */
 const MIN_INTERMEDIATE_WEIGHT = 0.09;
 /** This many times the limit are compared with the headword before the final cut. */
-const SHORTLIST_FACTOR = 1.5;
+const SHORTLIST_FACTOR = 1.35;
+
+/** Such a noun names one thing, and the neighbors of its neighbors name other things. */
+function isRareNoun(entry: Entry): boolean {
+  return (
+    entry.pos === "noun" &&
+    entry.meanings.length === 0 &&
+    entry.languageCount <= MAX_RARE_LANGUAGE_COUNT &&
+    getZipf(entry) <= MAX_RARE_ZIPF
+  );
+}
 
 /** Common and widely translated words have more usable suggestions, and get more candidates. */
 function getCandidateLimit(entry: Entry): number {
@@ -71,7 +83,9 @@ export class CandidateFinder {
     const { entries } = this.graph;
     collectDirectEvidence(this.evidence, this.graph.links, headword);
     this.addListedEvidence(headword);
-    this.addSecondOrderEvidence(headword);
+    if (!isRareNoun(headword)) {
+      this.addSecondOrderEvidence(headword);
+    }
     this.addDerivationEvidence(headword);
 
     this.ownVector.set(getVector(this.graph.entryVectors, headword.id));

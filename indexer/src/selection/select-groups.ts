@@ -1,7 +1,7 @@
 import type { FunctionWordSet } from "../lexicon/function-words";
 import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { addFunctionWordGroups } from "../senses/function-word-groups";
-import type { SenseGroup, SenseGroups } from "../senses/sense-group";
+import type { GroupTerm, SenseGroup, SenseGroups } from "../senses/sense-group";
 import { computeSum } from "../utils/collections";
 import { demoteIneligibleRows } from "./bold-rows";
 
@@ -10,28 +10,45 @@ const MAX_GROUP_COUNT = 12;
 /** A meaning with this share of the headword's use keeps its group however few terms it has. */
 const MAIN_MEANING_SHARE = 0.25;
 
+function demoteProfanities(
+  headword: string,
+  terms: GroupTerm[],
+  offensiveTerms: OffensiveTerms
+): GroupTerm[] {
+  return offensiveTerms.isProfanity(headword)
+    ? terms
+    : demoteIneligibleRows(terms, ({ term }) => !offensiveTerms.isProfanity(term));
+}
+
 /** Removes suggestions that have no results themselves, until every remaining one has. */
 export function removeTermsWithoutResults(
   groups: SenseGroups,
   offensiveTerms: OffensiveTerms
 ): void {
-  let headwordCount;
+  let removedTerms: Set<string> | undefined;
   do {
-    headwordCount = groups.size;
+    // After the first pass, only a term that the last pass removed can lack results.
+    const lastRemovedTerms = removedTerms;
+    const lacksResults = ({ term }: GroupTerm): boolean =>
+      lastRemovedTerms?.has(term) ?? !groups.has(term);
+    removedTerms = new Set();
     for (const [headword, headwordGroups] of groups) {
-      const isProfane = offensiveTerms.isProfanity(headword);
       for (const group of headwordGroups) {
-        const terms = group.terms.filter(({ term }) => groups.has(term));
-        // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
-        group.terms = isProfane
-          ? terms
-          : demoteIneligibleRows(terms, ({ term }) => !offensiveTerms.isProfanity(term));
+        if (!lastRemovedTerms || group.terms.some(lacksResults)) {
+          // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
+          group.terms = demoteProfanities(
+            headword,
+            group.terms.filter((term) => !lacksResults(term)),
+            offensiveTerms
+          );
+        }
       }
       if (headwordGroups.every((group) => group.terms.length === 0)) {
         groups.delete(headword);
+        removedTerms.add(headword);
       }
     }
-  } while (groups.size < headwordCount);
+  } while (removedTerms.size > 0);
 }
 
 /** Returns the groups of one headword that are worth a section, the most used first. */
