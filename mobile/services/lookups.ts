@@ -4,6 +4,7 @@ import { isApiError } from "../api/apiError";
 import type { ApiClient } from "../api/client";
 import type { LruCache } from "../storage/lruCache";
 import type { LookupResult } from "../storage/records";
+import { isFullyLoaded } from "../utils/suggestionSections";
 
 export const REMAINDER_CONCURRENCY = 4;
 
@@ -13,7 +14,7 @@ export interface LookupSources {
 }
 
 export function isLookupComplete(result: LookupResult): boolean {
-  return result.senses.every((sense) => sense.suggestions.length >= sense.total);
+  return result.senses.every(isFullyLoaded);
 }
 
 /** Asks the backend first, so that corrections arrive. The cache answers only a network error. */
@@ -56,7 +57,7 @@ async function fetchCompleteSense(api: ApiClient, sense: Sense): Promise<Sense> 
 }
 
 async function fetchCompleteSenses(api: ApiClient, senses: Sense[]): Promise<Sense[]> {
-  const incompleteSenses = senses.filter((sense) => sense.suggestions.length < sense.total);
+  const incompleteSenses = senses.filter((sense) => !isFullyLoaded(sense));
   const completedSenses = new Map<string, Sense>();
   for (let start = 0; start < incompleteSenses.length; start += REMAINDER_CONCURRENCY) {
     const batch = incompleteSenses.slice(start, start + REMAINDER_CONCURRENCY);

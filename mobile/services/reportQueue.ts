@@ -6,7 +6,7 @@ import type { Report, ReportDraft } from "../storage/records";
 import type { Services, Unsubscribe } from "./types";
 import { withTimeout } from "./withTimeout";
 
-export const MAX_SEND_ATTEMPTS = 5;
+const MAX_SEND_ATTEMPTS = 5;
 export const MAX_SENT_REPORTS = 20;
 /** How long `submitReport` and `retryReport` wait for the backend before they answer "queued". */
 export const OUTCOME_TIMEOUT_MS = 2000;
@@ -31,7 +31,7 @@ export interface ReportQueue {
 
 type DeliveryState = Pick<Report, "status" | "attemptCount" | "failureReason">;
 
-export function getRetryDelayMs(attemptCount: number): number {
+function getRetryDelayMs(attemptCount: number): number {
   return FIRST_RETRY_DELAY_MS * BACKOFF_FACTOR ** (attemptCount - 1);
 }
 

@@ -20,7 +20,7 @@ import {
 } from "./records";
 
 export const MAX_CACHE_ENTRIES = 500;
-export const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Everything that the app keeps on the device. */
 export interface DeviceData {

@@ -74,7 +74,7 @@ function isMerged(senses: readonly Sense[], options: ListOptions): boolean {
   return options.grouped && senses.length > 1;
 }
 
-function isFullyLoaded(sense: Sense): boolean {
+export function isFullyLoaded(sense: Sense): boolean {
   return sense.suggestions.length >= sense.total;
 }
 
