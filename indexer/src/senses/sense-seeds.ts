@@ -117,7 +117,7 @@ function addLexiconMeaning(graph: LexicalGraph, seeds: SenseSeed[], meaning: Ent
   }
   const synset = findClosestSynset(graph, terms);
   if (synset) {
-    seeds.push({ synset, isBorrowed: true, usageCount: 1, equivalentIds });
+    seeds.push({ synset, isBorrowed: true, usageCount: 1, equivalentIds: [...equivalentIds] });
   }
 }
 

@@ -8,7 +8,7 @@ import { appendToList } from "../utils/collections";
 /** A meaning that the register lexicon gives for an entry. */
 export interface EntryMeaning extends Pick<LexiconMeaning, "register" | "scope"> {
   /** The entry ids of the plain equivalents, best first. */
-  equivalentIds: number[];
+  equivalentIds: readonly number[];
 }
 
 /** A term in one word class, under which all of its spellings pool their evidence. */
