@@ -3,7 +3,7 @@ import fastifyCompress from "@fastify/compress";
 import fastifyCors from "@fastify/cors";
 import fastifyRateLimit from "@fastify/rate-limit";
 import fastify, { type FastifyInstance } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 
 import type { ServerConfig } from "./config";
 import { createDatabase } from "./database/database";
@@ -58,7 +58,8 @@ export async function buildApp(
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Response schemas only type the handlers: the loader has already validated the index's records.
+  app.setSerializerCompiler(() => JSON.stringify);
   app.removeContentTypeParser("text/plain");
   app.setErrorHandler(handleError);
   closeConnectionsOnShutdown(app);

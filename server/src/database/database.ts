@@ -1,15 +1,17 @@
 import pg from "pg";
 
 import { DatabaseUnavailableError, isUnavailabilityError } from "./errors";
+import { StatementBatcher } from "./statement-batcher";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+type Statement = string | { name: string; text: string };
+
 export interface Queryable {
   /** A `statement` with a `name` is prepared once per connection. */
-  query<Row>(
-    statement: string | { name: string; text: string },
-    values?: unknown[]
-  ): Promise<Row[]>;
+  query<Row>(statement: Statement, values?: unknown[]): Promise<Row[]>;
+  /** Shares one round trip with the concurrent calls for the same statement. */
+  queryInBatch: StatementBatcher["query"];
 }
 
 export interface Database extends Queryable {
@@ -22,17 +24,22 @@ export interface Database extends Queryable {
 
 function ignoreError(): void {}
 
-function createQueryable(client: pg.ClientBase): Queryable {
-  return {
-    async query(statement, values) {
-      try {
-        const result = await client.query(statement, values);
-        return result.rows;
-      } catch (error) {
-        throw isUnavailabilityError(error) ? new DatabaseUnavailableError(error) : error;
-      }
-    },
-  };
+async function runQuery<Row>(
+  client: pg.ClientBase,
+  statement: Statement,
+  values?: unknown[]
+): Promise<Row[]> {
+  try {
+    const result = await client.query(statement, values);
+    return result.rows;
+  } catch (error) {
+    throw isUnavailabilityError(error) ? new DatabaseUnavailableError(error) : error;
+  }
+}
+
+function createQueryable(query: Queryable["query"]): Queryable {
+  const batcher = new StatementBatcher(query);
+  return { query, queryInBatch: (statement, parameters) => batcher.query(statement, parameters) };
 }
 
 /** Creates a connection pool. It connects on demand, so it recovers from an outage by itself. */
@@ -50,13 +57,13 @@ export function createDatabase(databaseUrl: string, poolConfig: pg.PoolConfig = 
   pool.on("connect", (client) => client.on("error", ignoreError));
 
   async function withConnection<Result>(
-    callback: (connection: Queryable) => Promise<Result>
+    callback: (client: pg.PoolClient) => Promise<Result>
   ): Promise<Result> {
     const client = await pool.connect().catch((error: unknown) => {
       throw new DatabaseUnavailableError(error);
     });
     try {
-      const result = await callback(createQueryable(client));
+      const result = await callback(client);
       client.release();
       return result;
     } catch (error) {
@@ -67,10 +74,14 @@ export function createDatabase(databaseUrl: string, poolConfig: pg.PoolConfig = 
   }
 
   return {
-    query: (statement, values) =>
-      withConnection((connection) => connection.query(statement, values)),
+    ...createQueryable((statement, values) =>
+      withConnection((client) => runQuery(client, statement, values))
+    ),
     runTransaction: (callback) =>
-      withConnection(async (connection) => {
+      withConnection(async (client) => {
+        const connection = createQueryable((statement, values) =>
+          runQuery(client, statement, values)
+        );
         await connection.query("BEGIN ISOLATION LEVEL READ COMMITTED");
         const result = await callback(connection);
         await connection.query("COMMIT");

@@ -8,6 +8,7 @@ import { correctSense } from "../corrections/correction-overlay";
 import { type Database, withDatabase } from "../database/database";
 import { dismissReports, findOpenReportGroups } from "../reports/report-repository";
 import { findSensesByQuery } from "../search-index/index-repository";
+import { parseSenseRecord } from "../search-index/serialized-sense";
 import { parseCorrectionId, parseScore, parseSenseId, parseTerm } from "./argument-parsers";
 import { recordCorrection, revertCorrection } from "./editor-actions";
 import { describeChange, formatCorrections } from "./format-corrections";
@@ -67,7 +68,7 @@ function addReviewCommands(program: Command, runAction: RunAction): void {
       runAction(async (database) => {
         const { overlay } = await auditActiveCorrections(database);
         const senses = await findSensesByQuery(database, normalizeQuery(query));
-        return formatSenses(senses.map((sense) => correctSense(sense, overlay)));
+        return formatSenses(senses.map((sense) => correctSense(parseSenseRecord(sense), overlay)));
       })
     );
 

@@ -1,50 +1,60 @@
-import { createHash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 
-const MAX_CACHE_BYTES = 48 * 1024 * 1024;
-/** The key, the ETag and the objects around the body. */
-const ENTRY_OVERHEAD_BYTES = 512;
+import { hashBody } from "./etag";
 
-/** Both encodings are stored, so that no request compresses or decompresses. */
-export interface EncodedResponse {
-  plainBody: Uint8Array;
-  gzipBody: Uint8Array;
+/** Bounds the bodies, which are outside the JavaScript heap. */
+const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+/** Bounds the keys, ETags and objects on the heap. */
+const MAX_ENTRY_COUNT = 20_000;
+/** On lookups, this takes two thirds of the default level's time for 9% more bytes. */
+const GZIP_LEVEL = 3;
+
+interface EncodedResponse {
+  body: Uint8Array;
   etag: string;
 }
 
-export type ResponseCache = LRUCache<string, EncodedResponse>;
-
-export function createResponseCache(): ResponseCache {
-  return new LRUCache({
-    maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({ plainBody, gzipBody }) =>
-      plainBody.byteLength + gzipBody.byteLength + ENTRY_OVERHEAD_BYTES,
-  });
-}
-
-export function encodeResponse(body: unknown): EncodedResponse {
-  const plainBody = new TextEncoder().encode(JSON.stringify(body));
-  // gzipSync returns a view of a 16 KB chunk; the copy retains only the compressed bytes.
-  const gzipBody = new Uint8Array(gzipSync(plainBody));
+function encodeResponse(json: string, usesGzip: boolean): EncodedResponse {
+  const plainBody = new TextEncoder().encode(json);
   return {
-    plainBody,
-    gzipBody,
-    etag: `W/"${createHash("sha1").update(gzipBody).digest("base64")}"`,
+    // gzipSync returns a view of a 16 KB chunk; the copy retains only the compressed bytes.
+    body: usesGzip ? new Uint8Array(gzipSync(plainBody, { level: GZIP_LEVEL })) : plainBody,
+    etag: `W/"${hashBody(plainBody)}"`,
   };
 }
 
-export function sendEncodedResponse(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  { plainBody, gzipBody, etag }: EncodedResponse
-): FastifyReply {
-  reply.type("application/json; charset=utf-8").header("etag", etag);
-  if (negotiate(request.headers["accept-encoding"] ?? "", ["gzip"]) === "gzip") {
-    return reply.header("content-encoding", "gzip").send(gzipBody);
+/** Keeps finished JSON responses, each in the content encoding in which it was requested. */
+export class ResponseCache {
+  private readonly responses = new LRUCache<string, EncodedResponse>({
+    max: MAX_ENTRY_COUNT,
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: ({ body }) => body.byteLength,
+  });
+
+  /** Sends the response for `key`, and calls `createJson` only if that is not in the cache. */
+  async sendResponse(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    key: string,
+    createJson: () => Promise<string>
+  ): Promise<FastifyReply> {
+    const usesGzip = negotiate(request.headers["accept-encoding"] ?? "", ["gzip"]) === "gzip";
+    const cacheKey = `${usesGzip ? "gzip" : "identity"}:${key}`;
+    let response = this.responses.get(cacheKey);
+    if (response === undefined) {
+      response = encodeResponse(await createJson(), usesGzip);
+      this.responses.set(cacheKey, response);
+    }
+    if (usesGzip) {
+      reply.header("content-encoding", "gzip");
+    }
+    return reply
+      .type("application/json; charset=utf-8")
+      .header("etag", response.etag)
+      .send(response.body);
   }
-  return reply.send(plainBody);
 }

@@ -1,5 +1,6 @@
 import fastifyEtag from "@fastify/etag";
 
+import { hashBody } from "../http/etag";
 import { examplesRoute } from "./examples";
 import { lookupRoute } from "./lookup";
 import { moreSuggestionsRoute } from "./more-suggestions";
@@ -13,7 +14,7 @@ const CACHE_CONTROL = "public, max-age=0, s-maxage=30";
 
 /** The cacheable routes that answer from the index. */
 export const indexRoutes: RoutePlugin = async (app, { database, snapshotStore }) => {
-  await app.register(fastifyEtag, { weak: true });
+  await app.register(fastifyEtag, { weak: true, hashFn: hashBody });
   app.addHook("preHandler", async (_request, reply) => {
     // Rejects while no index is loaded, when an empty answer would be wrong and cacheable.
     await snapshotStore.getSnapshot();

@@ -70,6 +70,25 @@ test("a cached lookup is not returned for another letter case", async () => {
   expect((await app.inject("/lookup?q=avoid")).json().query.text).toBe("avoid");
 });
 
+test("concurrent lookups each get their own senses", async () => {
+  const app = await createTestApp(databaseUrl);
+  const results = await Promise.all(
+    ["avoid", "xyzzy", "a lot"].map((text) => lookUpSenses(app, text))
+  );
+  expect(results.map((senses) => senses.map(({ id }) => id))).toEqual([
+    ["avoid-2", "avoid-1"],
+    [],
+    ["a-lot-1"],
+  ]);
+});
+
+test("a lookup has the same ETag with and without gzip", async () => {
+  const app = await createTestApp(databaseUrl);
+  const { etag } = (await app.inject("/lookup?q=avoid")).headers;
+  const headers = { "accept-encoding": "gzip", "if-none-match": etag };
+  expect((await app.inject({ url: "/lookup?q=avoid", headers })).statusCode).toBe(304);
+});
+
 test.each([
   ["", "q: must contain at least 1 character"],
   ["a".repeat(61), "q: must contain at most 60 characters"],

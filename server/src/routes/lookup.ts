@@ -1,34 +1,31 @@
-import { type LookupResponse, normalizeQuery, termQuerystringSchema } from "@akin/contract";
+import { normalizeQuery, termQuerystringSchema } from "@akin/contract";
 
 import { type CorrectionOverlay, correctSenses } from "../corrections/correction-overlay";
 import type { Queryable } from "../database/database";
-import { encodeResponse, sendEncodedResponse } from "../http/response-cache";
 import { findSensesByQuery } from "../search-index/index-repository";
-import { buildSenseResponse } from "../serving/responses";
+import { serializeLookup } from "../serving/serialize-responses";
 import type { RoutePlugin } from "./route-dependencies";
 
+// The response cache does the compression.
+const options = { schema: { querystring: termQuerystringSchema }, compress: false } as const;
+
+/** Resolves to the JSON of a LookupResponse. */
 async function lookUpTerm(
   database: Queryable,
   overlay: CorrectionOverlay,
   text: string
-): Promise<LookupResponse> {
+): Promise<string> {
   const normalized = normalizeQuery(text);
   const senses = correctSenses(await findSensesByQuery(database, normalized), overlay);
-  return {
-    query: { text, normalized, lang: "en" },
-    senses: senses.map((sense) => buildSenseResponse(sense, normalized)),
-  };
+  return serializeLookup({ text, normalized, lang: "en" }, senses);
 }
 
 export const lookupRoute: RoutePlugin = async (app, { database, snapshotStore }) => {
-  app.get("/lookup", { schema: { querystring: termQuerystringSchema } }, async (request, reply) => {
+  app.get("/lookup", options, async (request, reply) => {
     const text = request.query.q;
     const { overlay, lookupCache } = await snapshotStore.getSnapshot();
-    let response = lookupCache.get(text);
-    if (response === undefined) {
-      response = encodeResponse(await lookUpTerm(database, overlay, text));
-      lookupCache.set(text, response);
-    }
-    return sendEncodedResponse(request, reply, response);
+    return lookupCache.sendResponse(request, reply, text, () =>
+      lookUpTerm(database, overlay, text)
+    );
   });
 };

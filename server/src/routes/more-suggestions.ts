@@ -1,19 +1,15 @@
-import { moreParamsSchema, moreQuerystringSchema, moreResponseSchema } from "@akin/contract";
+import { moreParamsSchema, moreQuerystringSchema } from "@akin/contract";
 
 import { correctSense } from "../corrections/correction-overlay";
 import { ApiError } from "../http/api-error";
 import { findSenseById } from "../search-index/index-repository";
-import { sliceSuggestions } from "../serving/responses";
+import { serializeSuggestions } from "../serving/serialize-responses";
 import type { RoutePlugin } from "./route-dependencies";
 
-const schema = {
-  params: moreParamsSchema,
-  querystring: moreQuerystringSchema,
-  response: { 200: moreResponseSchema },
-};
+const schema = { params: moreParamsSchema, querystring: moreQuerystringSchema };
 
 export const moreSuggestionsRoute: RoutePlugin = async (app, { database, snapshotStore }) => {
-  app.get("/senses/:id/more", { schema }, async (request) => {
+  app.get("/senses/:id/more", { schema }, async (request, reply) => {
     const { offset, limit } = request.query;
     const { overlay } = await snapshotStore.getSnapshot();
     const indexedSense = await findSenseById(database, request.params.id);
@@ -26,6 +22,7 @@ export const moreSuggestionsRoute: RoutePlugin = async (app, { database, snapsho
     if (offset > total) {
       throw new ApiError(400, "invalid_request", `offset: must be at most the total, ${total}`);
     }
-    return sliceSuggestions(sense, offset, limit);
+    const recordsJson = JSON.stringify(sense.suggestions.slice(offset, offset + limit));
+    return reply.type("application/json").send(serializeSuggestions(sense.id, recordsJson));
   });
 };

@@ -2,15 +2,59 @@ import { getLookupKeys, type LanguageCode } from "@akin/contract";
 import type { ExampleRecord, SenseRecord } from "@akin/contract/index-files";
 
 import type { Queryable } from "../database/database";
+import type { BatchedStatement } from "../database/statement-batcher";
 import type { SuggestTerm } from "../suggest/suggester";
+import type { SerializedSense } from "./serialized-sense";
 
 const SUGGEST_TERM_PAGE_SIZE = 10_000;
 
-/** The row of the first lookup key in $1 that the index has. */
+/** The row of the first of `lookup_keys` that the index has. */
 const RESOLVED_FORM = `(
   SELECT headwords, sense_ids FROM search_index.forms
-  WHERE form = ANY($1::text[]) ORDER BY array_position($1::text[], form) LIMIT 1
+  WHERE form = ANY(lookup_keys) ORDER BY array_position(lookup_keys, form) LIMIT 1
 ) AS resolved_form`;
+
+const FIND_SENSES_BY_QUERY: BatchedStatement = {
+  name: "find_senses_by_query",
+  parameterColumns: "lookup_keys text[]",
+  text: `
+    SELECT id, headword, pos, gloss, suggestions::text AS "suggestionsJson",
+      json_array_length(suggestions) AS total
+    FROM ${RESOLVED_FORM}
+    JOIN search_index.senses ON id = ANY(sense_ids)
+    ORDER BY array_position(sense_ids, id)`,
+};
+
+const FIND_SENSE_BY_ID: BatchedStatement = {
+  name: "find_sense_by_id",
+  parameterColumns: "sense_id text",
+  // Without LIMIT, the planner may merge the batch into one join and scan the whole table.
+  text: `
+    SELECT id, headword, pos, gloss, suggestions FROM search_index.senses
+    WHERE id = sense_id LIMIT 1`,
+};
+
+const FIND_TRANSLATIONS: BatchedStatement = {
+  name: "find_translations",
+  parameterColumns: "lookup_keys text[], language_code text",
+  text: `
+    SELECT headword, translations -> language_code AS translations
+    FROM ${RESOLVED_FORM}
+    JOIN search_index.translations ON headword = ANY(headwords)
+    WHERE json_array_length(translations -> language_code) > 0
+    ORDER BY array_position(headwords, headword) LIMIT 1`,
+};
+
+const FIND_EXAMPLES: BatchedStatement = {
+  name: "find_examples",
+  parameterColumns: "lookup_keys text[]",
+  text: `
+    SELECT headword, examples
+    FROM ${RESOLVED_FORM}
+    JOIN search_index.examples ON headword = ANY(headwords)
+    WHERE json_array_length(examples) > 0
+    ORDER BY array_position(headwords, headword) LIMIT 1`,
+};
 
 /** Returns null until the first index is loaded. */
 export async function findIndexVersion(database: Queryable): Promise<string | null> {
@@ -24,22 +68,17 @@ export async function findIndexVersion(database: Queryable): Promise<string | nu
 export function findSensesByQuery(
   database: Queryable,
   normalizedQuery: string
-): Promise<SenseRecord[]> {
-  const text = `
-    SELECT id, headword, pos, gloss, suggestions
-    FROM ${RESOLVED_FORM}
-    JOIN search_index.senses ON id = ANY(sense_ids)
-    ORDER BY array_position(sense_ids, id)`;
-  return database.query({ name: "find_senses_by_query", text }, [getLookupKeys(normalizedQuery)]);
+): Promise<SerializedSense[]> {
+  return database.queryInBatch(FIND_SENSES_BY_QUERY, {
+    lookup_keys: getLookupKeys(normalizedQuery),
+  });
 }
 
 export async function findSenseById(
   database: Queryable,
   senseId: string
 ): Promise<SenseRecord | undefined> {
-  const text =
-    "SELECT id, headword, pos, gloss, suggestions FROM search_index.senses WHERE id = $1";
-  const rows = await database.query<SenseRecord>({ name: "find_sense_by_id", text }, [senseId]);
+  const rows = await database.queryInBatch<SenseRecord>(FIND_SENSE_BY_ID, { sense_id: senseId });
   return rows.at(0);
 }
 
@@ -49,15 +88,9 @@ export async function findTranslations(
   normalizedQuery: string,
   languageCode: LanguageCode
 ): Promise<{ headword: string; translations: string[] } | undefined> {
-  const text = `
-    SELECT headword, translations -> $2::text AS translations
-    FROM ${RESOLVED_FORM}
-    JOIN search_index.translations ON headword = ANY(headwords)
-    WHERE json_array_length(translations -> $2::text) > 0
-    ORDER BY array_position(headwords, headword) LIMIT 1`;
-  const rows = await database.query<{ headword: string; translations: string[] }>(
-    { name: "find_translations", text },
-    [getLookupKeys(normalizedQuery), languageCode]
+  const rows = await database.queryInBatch<{ headword: string; translations: string[] }>(
+    FIND_TRANSLATIONS,
+    { lookup_keys: getLookupKeys(normalizedQuery), language_code: languageCode }
   );
   return rows.at(0);
 }
@@ -67,15 +100,9 @@ export async function findExamples(
   database: Queryable,
   normalizedQuery: string
 ): Promise<ExampleRecord | undefined> {
-  const text = `
-    SELECT headword, examples
-    FROM ${RESOLVED_FORM}
-    JOIN search_index.examples ON headword = ANY(headwords)
-    WHERE json_array_length(examples) > 0
-    ORDER BY array_position(headwords, headword) LIMIT 1`;
-  const rows = await database.query<ExampleRecord>({ name: "find_examples", text }, [
-    getLookupKeys(normalizedQuery),
-  ]);
+  const rows = await database.queryInBatch<ExampleRecord>(FIND_EXAMPLES, {
+    lookup_keys: getLookupKeys(normalizedQuery),
+  });
   return rows.at(0);
 }
 

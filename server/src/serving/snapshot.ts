@@ -3,7 +3,7 @@ import type { CorrectionOverlay } from "../corrections/correction-overlay";
 import { getCorrectionRevision } from "../corrections/correction-repository";
 import type { Queryable } from "../database/database";
 import { ApiError } from "../http/api-error";
-import { createResponseCache, type ResponseCache } from "../http/response-cache";
+import { ResponseCache } from "../http/response-cache";
 import {
   findFormsOfHeadwords,
   findIndexVersion,
@@ -50,7 +50,7 @@ export async function updateSnapshot(database: Queryable, previous?: Snapshot): 
     suggester: isSameIndex ? previous.suggester : createSuggester(await findSuggestTerms(database)),
     overlay,
     hiddenForms: new Set([...overlay.blockedTerms, ...blockedInflections, ...overlay.emptiedTerms]),
-    lookupCache: createResponseCache(),
+    lookupCache: new ResponseCache(),
     inapplicableCorrectionIds: inapplicableCorrections.map(({ id }) => id),
   };
 }
