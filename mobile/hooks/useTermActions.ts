@@ -8,6 +8,8 @@ import { usePronunciation } from "./usePronunciation";
 
 export interface TermActions {
   isSaved: boolean;
+  /** Names what `toggleSaved` does next. */
+  saveLabel: string;
   copyTerm: () => Promise<void>;
   pronounceTerm: () => Promise<void>;
   toggleSaved: () => Promise<void>;
@@ -57,5 +59,7 @@ export function useTermActions(term: string): TermActions {
     }
   }
 
-  return { isSaved: savedTerms.isSaved(term), copyTerm, pronounceTerm, toggleSaved };
+  const isSaved = savedTerms.isSaved(term);
+  const saveLabel = isSaved ? "Remove from Saved" : "Save";
+  return { isSaved, saveLabel, copyTerm, pronounceTerm, toggleSaved };
 }

@@ -17,7 +17,7 @@ interface ResultsTopBarProps {
 }
 
 export function ResultsTopBar({ term, isTitleVisible, canSave }: ResultsTopBarProps): ReactElement {
-  const { isSaved, toggleSaved } = useTermActions(term);
+  const { isSaved, saveLabel, toggleSaved } = useTermActions(term);
   const { createId } = useServices();
 
   function openSearch(): void {
@@ -41,7 +41,7 @@ export function ResultsTopBar({ term, isTitleVisible, canSave }: ResultsTopBarPr
       {canSave && (
         <IconButton
           icon="bookmark"
-          label={isSaved ? "Remove from Saved" : "Save"}
+          label={saveLabel}
           color={isSaved ? "primary" : "onSurface"}
           isFilled={isSaved}
           onPress={toggleSaved}

@@ -24,7 +24,7 @@ export function ActionsSheet({
   register,
   relation,
 }: ActionsParams): ReactElement {
-  const { isSaved, copyTerm, pronounceTerm, toggleSaved } = useTermActions(suggestion);
+  const { isSaved, saveLabel, copyTerm, pronounceTerm, toggleSaved } = useTermActions(suggestion);
 
   function openTermDetail(tab: TermParams["tab"]): void {
     router.replace({ pathname: "/term", params: { term: suggestion, tab } });
@@ -66,7 +66,7 @@ export function ActionsSheet({
           onPress={() => openTermDetail("examples")}
         />
         <ActionRow
-          label={isSaved ? "Remove from Saved" : "Save"}
+          label={saveLabel}
           leading={<Icon name="bookmark" color="primary" isFilled={isSaved} />}
           onPress={() => closeAndRun(toggleSaved)}
         />

@@ -32,7 +32,7 @@ function Tile({ icon, label, accessibilityLabel, isActive, onPress }: TileProps)
 
 export function TermActionTiles({ term }: { term: string }): ReactElement {
   const styles = useStyles();
-  const { isSaved, copyTerm, pronounceTerm, toggleSaved } = useTermActions(term);
+  const { isSaved, saveLabel, copyTerm, pronounceTerm, toggleSaved } = useTermActions(term);
   return (
     <View style={styles.tiles}>
       <Tile icon="copy" label="Copy" onPress={copyTerm} />
@@ -40,7 +40,7 @@ export function TermActionTiles({ term }: { term: string }): ReactElement {
       <Tile
         icon="bookmark"
         label={isSaved ? "Saved" : "Save"}
-        accessibilityLabel={isSaved ? "Remove from Saved" : "Save"}
+        accessibilityLabel={saveLabel}
         isActive={isSaved}
         onPress={toggleSaved}
       />
