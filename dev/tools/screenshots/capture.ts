@@ -2,6 +2,7 @@ import { join } from "node:path";
 
 import type { Browser } from "playwright-core";
 
+import { FONT_SCALE_KEY } from "../../preview/fontScaleKey";
 import { startStubServer } from "../../stub-server/stub-server";
 import { servePreview } from "../preview";
 import type { Scene } from "./scene";
@@ -38,7 +39,11 @@ export async function captureScene(
     apiUrl: (scene.needsIndex && backendUrl) || stubServer.url,
     directory: previewDirectory,
   });
-  const localStorage = Object.entries(scene.storage ?? USED_INSTALL).map(([name, value]) => ({
+  const storage = {
+    ...(scene.storage ?? USED_INSTALL),
+    [FONT_SCALE_KEY]: String(variant.textScale ?? 1),
+  };
+  const localStorage = Object.entries(storage).map(([name, value]) => ({
     name,
     value,
   }));

@@ -1,9 +1,10 @@
 import { useNavigation } from "expo-router";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
 
 import { CARD_RADIUS } from "../../constants/layout";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../../constants/typography";
+import { useFontScale } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { IconButton } from "../button/IconButton";
@@ -33,7 +34,7 @@ export function SearchField({
   const styles = useStyles();
   const colors = useColors();
   const isNarrow = useIsNarrowWindow();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const navigation = useNavigation();
   const inputRef = useRef<TextInput>(null);
