@@ -23,18 +23,21 @@ textarea {
   text-overflow: ellipsis;
 }
 
-/* react-native-web draws a switch as a track, a thumb and a hidden input. */
-div:has(> input[role="switch"]) {
+/*
+ * react-native-web draws a switch as a track, a thumb and a hidden input. A selector such as
+ * `div:has(input)` would be evaluated again for every change to a list.
+ */
+[data-testid="switch"] {
   width: 51px !important;
   height: 31px !important;
 }
 
-div:has(> input[role="switch"]) > div:nth-child(1) {
+[data-testid="switch"] > div:nth-child(1) {
   height: 100% !important;
   border-radius: 16px !important;
 }
 
-div:has(> input[role="switch"]) > div:nth-child(2) {
+[data-testid="switch"] > div:nth-child(2) {
   top: 2px !important;
   left: 2px !important;
   width: 27px !important;
@@ -43,7 +46,7 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
   background: #fff !important;
 }
 
-div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+[data-testid="switch"]:has(> input:checked) > div:nth-child(2) {
   left: 22px !important;
 }
 

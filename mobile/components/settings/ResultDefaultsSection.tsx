@@ -37,6 +37,7 @@ export function ResultDefaultsSection(): ReactElement {
           </View>
           <View>
             <Switch
+              testID="switch"
               aria-label="Grouped"
               value={settings.grouped}
               onValueChange={(grouped) => changeSettings({ grouped })}
