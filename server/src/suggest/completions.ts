@@ -1,38 +1,37 @@
 import { COMPLETION_LIMIT } from "@akin/contract";
 
-import { getNodeTerms, type SuggestTerm, type TermTrie } from "./term-trie";
+import { getFrequencyScore, type ScoredForm } from "./scored-form";
+import type { TermTrie } from "./term-trie";
+
+function isFrequentEnough(completions: ScoredForm[], score: number): boolean {
+  return completions.length < COMPLETION_LIMIT || score > completions[COMPLETION_LIMIT - 1].score;
+}
+
+function insertCompletion(completions: ScoredForm[], completion: ScoredForm): void {
+  const index = completions.findLastIndex((other) => other.score >= completion.score);
+  completions.splice(index + 1, 0, completion);
+  completions.length = Math.min(completions.length, COMPLETION_LIMIT);
+}
+
+function collectCompletions(trie: TermTrie, parent: number, completions: ScoredForm[]): void {
+  for (let node = trie.childStarts[parent]; node < trie.childStarts[parent + 1]; node++) {
+    if (!isFrequentEnough(completions, trie.maxScores[node])) {
+      continue;
+    }
+    for (let index = trie.termStarts[node]; index < trie.termEnds[node]; index++) {
+      const { form, zipfFrequency, suggestMode } = trie.terms[index];
+      const score = getFrequencyScore(zipfFrequency);
+      if (suggestMode === "completion" && isFrequentEnough(completions, score)) {
+        insertCompletion(completions, { form, score });
+      }
+    }
+    collectCompletions(trie, node, completions);
+  }
+}
 
 /** Returns the most frequent "completion" terms whose search key continues past `prefixNode`. */
-export function findCompletions(trie: TermTrie, prefixNode: number): SuggestTerm[] {
-  const completions: SuggestTerm[] = [];
-
-  function isFrequentEnough(zipfFrequency: number): boolean {
-    return (
-      completions.length < COMPLETION_LIMIT ||
-      zipfFrequency > completions[COMPLETION_LIMIT - 1].zipfFrequency
-    );
-  }
-
-  function addCompletion(term: SuggestTerm): void {
-    const index = completions.findLastIndex((other) => other.zipfFrequency >= term.zipfFrequency);
-    completions.splice(index + 1, 0, term);
-    completions.length = Math.min(completions.length, COMPLETION_LIMIT);
-  }
-
-  function visitChildren(parent: number): void {
-    for (let node = trie.childStarts[parent]; node < trie.childStarts[parent + 1]; node++) {
-      if (!isFrequentEnough(trie.maxFrequencies[node])) {
-        continue;
-      }
-      for (const term of getNodeTerms(trie, node)) {
-        if (term.suggestMode === "completion" && isFrequentEnough(term.zipfFrequency)) {
-          addCompletion(term);
-        }
-      }
-      visitChildren(node);
-    }
-  }
-
-  visitChildren(prefixNode);
+export function findCompletions(trie: TermTrie, prefixNode: number): ScoredForm[] {
+  const completions: ScoredForm[] = [];
+  collectCompletions(trie, prefixNode, completions);
   return completions;
 }

@@ -1,28 +1,33 @@
+import { ALL_LETTERS_MASK, getLetterBit, getLetterMask } from "./letter-mask";
+
 /**
- * The cost of each kind of error, in Zipf units: an error of cost 2 is offset by a term that is
- * 100 times as frequent.
+ * The cost of each kind of error, in hundredths of a Zipf unit: an error of cost 200 is offset by
+ * a term that is 100 times as frequent. With integers, the search allocates no numbers.
  */
 export const EDIT_COSTS = {
-  vowelSubstitution: 1.9,
-  similarSoundSubstitution: 1.7,
-  adjacentKeySubstitution: 2.9,
-  otherSubstitution: 4.1,
-  transposition: 1.6,
+  vowelSubstitution: 190,
+  similarSoundSubstitution: 170,
+  adjacentKeySubstitution: 290,
+  otherSubstitution: 410,
+  transposition: 160,
   /** A double letter typed once, or a single letter typed twice. */
-  doubling: 0.6,
-  omittedVowel: 1.2,
-  omittedConsonant: 1.6,
-  extraVowel: 1.9,
-  extraConsonant: 3,
+  doubling: 60,
+  omittedVowel: 120,
+  omittedConsonant: 160,
+  extraVowel: 190,
+  extraConsonant: 300,
   /** A space, hyphen or apostrophe, omitted or added. */
-  separator: 1.1,
+  separator: 110,
   /** Added to an error in the first letter, which people seldom get wrong. */
-  firstLetter: 0.9,
+  firstLetter: 90,
   /** The query is misspelled and also stops before the end of the term. */
-  truncation: 3,
+  truncation: 300,
   /** The right stem with a wrong or needless suffix, as in "braveness" for "bravery". */
-  wrongSuffix: 4,
+  wrongSuffix: 400,
 };
+
+/** Above every cost limit. Unlike Infinity, it keeps the search in integer arithmetic. */
+export const UNREACHABLE_COST = 10_000;
 
 const VOWELS = "aeiouy";
 export const SEPARATORS = " '";
@@ -81,7 +86,7 @@ function computeSubstitutionCost(typed: string, intended: string): number {
 const ASCII_CODE_COUNT = 128;
 /** By the code of the typed character, then by that of the intended one. */
 const ASCII_SUBSTITUTION_COSTS = Array.from({ length: ASCII_CODE_COUNT }, (_, typedCode) =>
-  Float64Array.from({ length: ASCII_CODE_COUNT }, (_, intendedCode) =>
+  Int16Array.from({ length: ASCII_CODE_COUNT }, (_, intendedCode) =>
     computeSubstitutionCost(String.fromCharCode(typedCode), String.fromCharCode(intendedCode))
   )
 );
@@ -94,15 +99,30 @@ export function getSubstitutionCost(typedCode: number, intendedCode: number): nu
   return typedCode === intendedCode ? 0 : EDIT_COSTS.otherSubstitution;
 }
 
-/** Returns the cost of leaving out `intended`, which follows `previous` in the term. */
-export function getOmissionCost(intended: string, previous: string): number {
-  if (SEPARATORS.includes(intended)) {
+const VOWEL_MASK = getLetterMask(VOWELS, 0);
+
+/** Returns the cost of leaving out the character `intendedCode` after `previousCode` of the term. */
+export function getOmissionCost(intendedCode: number, previousCode: number): number {
+  const letterBit = getLetterBit(intendedCode);
+  if (letterBit === 0 && SEPARATORS.includes(String.fromCharCode(intendedCode))) {
     return EDIT_COSTS.separator;
   }
-  if (intended === previous) {
+  if (intendedCode === previousCode) {
     return EDIT_COSTS.doubling;
   }
-  return VOWELS.includes(intended) ? EDIT_COSTS.omittedVowel : EDIT_COSTS.omittedConsonant;
+  return (letterBit & VOWEL_MASK) === 0 ? EDIT_COSTS.omittedConsonant : EDIT_COSTS.omittedVowel;
+}
+
+/**
+ * Returns the mask of the letters that may follow `previousCode` in a term and be left out at a
+ * cost of at most `costLimit`.
+ */
+export function getOmittableLetters(previousCode: number, costLimit: number): number {
+  return (
+    (costLimit >= EDIT_COSTS.doubling ? getLetterBit(previousCode) : 0) |
+    (costLimit >= EDIT_COSTS.omittedVowel ? VOWEL_MASK : 0) |
+    (costLimit >= EDIT_COSTS.omittedConsonant ? ALL_LETTERS_MASK : 0)
+  );
 }
 
 /** Returns the cost of adding `typed`, which follows `previous` in the query. */

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 
 import { EDIT_COSTS } from "./edit-costs";
 import { EditMatrix } from "./edit-matrix";
+import { getLetterBit } from "./letter-mask";
 
 test.each([
   ["bend", "bend", 0],
@@ -33,4 +34,27 @@ test("no prefix of a term has a lower bound above the term's cost", () => {
     expect(Math.max(...lowerBounds)).toBeLessThanOrEqual(matrix.getCost(term.length, query.length));
   });
   fc.assert(property, { seed: 1, numRuns: 2000 });
+});
+
+test("every letter whose row is within a cost limit is viable for that limit", () => {
+  const word = fc.stringMatching(/^[abest]{2,7}$/);
+  const property = fc.property(word, word, (query, term) => {
+    const matrix = new EditMatrix(query);
+    let parentBound = matrix.fillRow(1, term.charCodeAt(0));
+    for (let depth = 2; depth <= term.length; depth++) {
+      const code = term.charCodeAt(depth - 1);
+      const lowerBound = matrix.fillRow(depth, code);
+      expect(
+        matrix.getViableLetters(depth - 1, parentBound, lowerBound) & getLetterBit(code)
+      ).not.toBe(0);
+      parentBound = lowerBound;
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
+});
+
+test("only the query's next letter is viable after an exact prefix at a cost limit of 0", () => {
+  const matrix = new EditMatrix("bend");
+  const lowerBound = matrix.fillRow(1, "b".charCodeAt(0));
+  expect(matrix.getViableLetters(1, lowerBound, 0)).toBe(getLetterBit("e".charCodeAt(0)));
 });

@@ -1,15 +1,12 @@
-import { EDIT_COSTS, getInsertionCost, getOmissionCost, getSubstitutionCost } from "./edit-costs";
-
-/** What it costs to get one character of a term wrong. */
-interface CharacterCosts {
-  /** By query column. */
-  substitutions: number[];
-  omission: number;
-  /** Applies where the character repeats the previous one. */
-  repeatedOmission: number;
-  /** The lowest of `substitutions`: 0 if the query contains the character. */
-  minSubstitution: number;
-}
+import {
+  EDIT_COSTS,
+  getInsertionCost,
+  getOmissionCost,
+  getOmittableLetters,
+  getSubstitutionCost,
+  UNREACHABLE_COST,
+} from "./edit-costs";
+import { ALL_LETTERS_MASK, getLetterBit } from "./letter-mask";
 
 /**
  * The dynamic-programming matrix of a weighted Damerau-Levenshtein distance. Row `depth` holds the
@@ -21,7 +18,6 @@ export class EditMatrix {
   private readonly queryCodes: number[];
   private readonly insertionCosts: number[];
   private readonly rows: number[][];
-  private readonly characterCosts: (CharacterCosts | undefined)[] = [];
   /** By depth. */
   private readonly termCodes = [0];
 
@@ -43,20 +39,19 @@ export class EditMatrix {
 
   /**
    * Sets the term's character at `depth`, counted from 1, after all smaller depths were set.
-   * Returns a lower bound on the cost of every term that starts with these characters.
+   * Returns a lower bound on the cost of every term that starts with these characters, given that
+   * they stand for at least `minColumn` characters of the query.
    */
-  fillRow(depth: number, code: number): number {
+  fillRow(depth: number, code: number, minColumn = 0): number {
     const { queryCodes, insertionCosts, rows, termCodes } = this;
     const row = (rows[depth] ??= [...rows[0]]);
     const previousRow = rows[depth - 1];
     const previousCode = termCodes[depth - 1];
     const firstLetterCost = depth === 1 ? EDIT_COSTS.firstLetter : 0;
-    const costs = this.getCharacterCosts(code);
-    const omissionCost =
-      (code === previousCode ? costs.repeatedOmission : costs.omission) + firstLetterCost;
+    const omissionCost = getOmissionCost(code, previousCode) + firstLetterCost;
     termCodes[depth] = code;
     let cost = previousRow[0] + omissionCost;
-    let lowerBound = cost;
+    let lowerBound = minColumn === 0 ? cost : UNREACHABLE_COST;
     row[0] = cost;
     for (let column = 1; column < row.length; column++) {
       cost = Math.min(cost + insertionCosts[column], previousRow[column] + omissionCost);
@@ -69,14 +64,16 @@ export class EditMatrix {
       } else {
         cost = Math.min(
           cost,
-          previousRow[column - 1] + costs.substitutions[column] + firstLetterCost
+          previousRow[column - 1] + getSubstitutionCost(queryCodes[column], code) + firstLetterCost
         );
         if (column > 1 && queryCodes[column - 1] === code && queryCodes[column] === previousCode) {
           cost = Math.min(cost, rows[depth - 2][column - 2] + EDIT_COSTS.transposition);
         }
       }
       row[column] = cost;
-      lowerBound = Math.min(lowerBound, cost);
+      if (column >= minColumn) {
+        lowerBound = Math.min(lowerBound, cost);
+      }
     }
     return lowerBound;
   }
@@ -94,27 +91,27 @@ export class EditMatrix {
     return this.getCost(termKey.length, this.queryCodes.length - 1);
   }
 
-  /** Returns the least that `fillRow(depth, code)` adds to the previous row's lower bound. */
-  getMinRowCost(depth: number, code: number): number {
-    const { minSubstitution, omission, repeatedOmission } = this.getCharacterCosts(code);
-    return Math.min(
-      minSubstitution,
-      code === this.termCodes[depth - 1] ? repeatedOmission : omission
-    );
-  }
-
-  private getCharacterCosts(code: number): CharacterCosts {
-    return (this.characterCosts[code] ??= this.computeCharacterCosts(code));
-  }
-
-  private computeCharacterCosts(code: number): CharacterCosts {
-    const character = String.fromCharCode(code);
-    const substitutions = this.queryCodes.map((typedCode) => getSubstitutionCost(typedCode, code));
-    return {
-      substitutions,
-      minSubstitution: Math.min(...substitutions),
-      omission: getOmissionCost(character, ""),
-      repeatedOmission: getOmissionCost(character, character),
-    };
+  /**
+   * Returns a mask with every letter for which the next row's lower bound can be `costLimit` or
+   * less. `lowerBound` is that of the row at `depth`.
+   */
+  getViableLetters(depth: number, lowerBound: number, costLimit: number): number {
+    const { queryCodes, rows } = this;
+    const code = this.termCodes[depth];
+    // A substitution costs more than any omission, so it makes no further letter viable.
+    let mask = getOmittableLetters(code, costLimit - lowerBound);
+    for (let column = 1; column < queryCodes.length && mask !== ALL_LETTERS_MASK; column++) {
+      if (rows[depth][column - 1] <= costLimit) {
+        mask |= getLetterBit(queryCodes[column]);
+      }
+      const startsTransposition = column > 1 && queryCodes[column] === code;
+      if (
+        startsTransposition &&
+        rows[depth - 1][column - 2] + EDIT_COSTS.transposition <= costLimit
+      ) {
+        mask |= getLetterBit(queryCodes[column - 1]);
+      }
+    }
+    return mask;
   }
 }

@@ -1,29 +1,39 @@
 import { COMPLETION_LIMIT } from "@akin/contract";
 
-import { EDIT_COSTS } from "./edit-costs";
+import { EDIT_COSTS, UNREACHABLE_COST } from "./edit-costs";
 import { EditMatrix } from "./edit-matrix";
-import { countMissingLetters, getLetterMask } from "./letter-mask";
-import { getMinScore, type ScoredForm, sortByScore } from "./scored-form";
+import { ALL_LETTERS_MASK, countMissingLetters, getLetterBit, getLetterMask } from "./letter-mask";
+import { getFrequencyScore, getMinScore, type ScoredForm, sortByScore } from "./scored-form";
 import { findChild, getNodeTerms, ROOT_NODE, type TermTrie } from "./term-trie";
 
 /** Errors spread over a word: a term's first characters may use up only part of the cost limit. */
-const PREFIX_COST_BASE = 3.5;
-const PREFIX_COST_PER_CHARACTER = 0.4;
+const PREFIX_COST_BASE = 350;
+const PREFIX_COST_PER_CHARACTER = 40;
 /** The cost limit for a term whose first letter differs from the query's: about one error. */
-const OTHER_FIRST_LETTER_COST_LIMIT = 4;
+const OTHER_FIRST_LETTER_COST_LIMIT = 400;
 /** The estimated cost of each letter that the rest of the query has and a subtree lacks. */
-const MISSING_LETTER_COST = 1.9;
+const MISSING_LETTER_COST = 190;
 /** A term may be this many characters shorter than the query's stem. */
 const MAX_EXTRA_CHARACTER_COUNT = 3;
+/** In a term with the query's first letter, at most one of this many first characters is omitted. */
+const SINGLE_OMISSION_LENGTH = 4;
 
 /** A common English suffix, after a stem of at least 4 letters. */
 const SUFFIX =
   /(?<=[a-z]{4})(?:(?:ment|a?tion|[ae]nce|[eo]r|ing|al)s?|ness|ity|ful|able|ive|ous|ed|ly)$/;
 
+function getPrefixCostLimit(depth: number): number {
+  return PREFIX_COST_BASE + PREFIX_COST_PER_CHARACTER * depth;
+}
+
 /** A depth-first, branch-and-bound search of the trie for the terms nearest to one key. */
 class EditSearch {
   /** Best first. */
   candidates: ScoredForm[] = [];
+  /** Whether the current subtree has the key's first letter. */
+  private sharesFirstLetter = true;
+  /** The cost limit for the current subtree. */
+  private costLimit = 0;
   private readonly matrix: EditMatrix;
   private readonly stemLength: number;
   /** By depth: the letters of the query's stem after that many characters. */
@@ -42,67 +52,91 @@ class EditSearch {
 
   /** Searches the terms under `node`, a child of the root. */
   searchSubtree(node: number, costLimit: number): void {
-    this.visitSiblings(node, node + 1, 1, costLimit, 0, Infinity);
+    this.sharesFirstLetter = this.trie.characters[node] === this.key.charCodeAt(0);
+    this.costLimit = this.sharesFirstLetter
+      ? costLimit
+      : Math.min(costLimit, OTHER_FIRST_LETTER_COST_LIMIT);
+    this.visitNode(node, 1, 0, UNREACHABLE_COST);
   }
 
-  /**
-   * Visits the nodes from `startNode` up to `endNode`, and their descendants. `parentBound` is the
-   * lower bound of their parent's row, and `partialCost` the lowest cost of matching the query to
-   * only a start of the parent's key.
-   */
-  private visitSiblings(
-    startNode: number,
-    endNode: number,
+  private visitChildren(
+    parent: number,
     depth: number,
-    costLimit: number,
     parentBound: number,
     partialCost: number
   ): void {
-    const { matrix, stemLength } = this;
-    const { characters, childStarts, letterMasks, maxFrequencies, maxKeyLengths } = this.trie;
-    const prefixCostLimit = PREFIX_COST_BASE + PREFIX_COST_PER_CHARACTER * depth;
-    const remainingLetterMask = depth < stemLength ? this.remainingLetterMasks[depth] : 0;
-
-    for (let node = startNode; node < endNode; node++) {
-      if (maxKeyLengths[node] < stemLength - MAX_EXTRA_CHARACTER_COUNT) {
-        continue;
+    const { characters, childStarts, maxScores } = this.trie;
+    // While the parent's key starts the query, the query's next character is the likeliest one.
+    const likeliestNode =
+      parentBound === 0 ? findChild(this.trie, parent, this.key.charAt(depth - 1)) : null;
+    if (likeliestNode !== null) {
+      this.visitNode(likeliestNode, depth, parentBound, partialCost);
+    }
+    const rowCostLimit = Math.min(
+      this.costLimit,
+      getPrefixCostLimit(depth),
+      maxScores[parent] - this.minScore
+    );
+    const viableLetters =
+      partialCost <= rowCostLimit
+        ? ALL_LETTERS_MASK
+        : this.matrix.getViableLetters(depth - 1, parentBound, rowCostLimit);
+    for (let node = childStarts[parent]; node < childStarts[parent + 1]; node++) {
+      if (
+        countMissingLetters(getLetterBit(characters[node]), viableLetters) === 0 &&
+        node !== likeliestNode
+      ) {
+        this.visitNode(node, depth, parentBound, partialCost);
       }
-      const termCostLimit = Math.min(costLimit, maxFrequencies[node] - this.minScore);
-      const remainingCost =
-        MISSING_LETTER_COST * countMissingLetters(remainingLetterMask, letterMasks[node]);
-      const rowCostLimit = Math.min(prefixCostLimit, termCostLimit - remainingCost);
-      // Most nodes fail this test, which is much cheaper than filling their row.
-      const quickBound = parentBound + matrix.getMinRowCost(depth, characters[node]);
-      if (Math.min(quickBound, partialCost) > rowCostLimit) {
-        continue;
-      }
-      const lowerBound = Math.min(matrix.fillRow(depth, characters[node]), partialCost);
-      if (lowerBound > rowCostLimit) {
-        continue;
-      }
-
-      const wholeCost = matrix.getCost(depth, this.key.length);
-      const wrongSuffixCost = matrix.getCost(depth, stemLength) + EDIT_COSTS.wrongSuffix;
-      const stemCost = Math.min(partialCost, wrongSuffixCost);
-      if (Math.min(wholeCost, stemCost) <= termCostLimit) {
-        this.addNodeTerms(node, wholeCost, stemCost, costLimit);
-      }
-      this.visitSiblings(
-        childStarts[node],
-        childStarts[node + 1],
-        depth + 1,
-        costLimit,
-        lowerBound,
-        Math.min(stemCost, wholeCost + EDIT_COSTS.truncation)
-      );
     }
   }
 
-  private addNodeTerms(node: number, wholeCost: number, stemCost: number, costLimit: number): void {
+  /**
+   * Visits `node` and its descendants. `parentBound` is the lower bound of its parent's row, and
+   * `partialCost` the lowest cost of matching the query to only a start of the parent's key.
+   */
+  private visitNode(node: number, depth: number, parentBound: number, partialCost: number): void {
+    const { matrix, stemLength } = this;
+    const { characters, letterMasks, maxScores, maxKeyLengths } = this.trie;
+    const prefixCostLimit = getPrefixCostLimit(depth);
+    const remainingLetterMask = depth < stemLength ? this.remainingLetterMasks[depth] : 0;
+
+    if (maxKeyLengths[node] < stemLength - MAX_EXTRA_CHARACTER_COUNT) {
+      return;
+    }
+    const termCostLimit = Math.min(this.costLimit, maxScores[node] - this.minScore);
+    const remainingCost =
+      MISSING_LETTER_COST * countMissingLetters(remainingLetterMask, letterMasks[node]);
+    const rowCostLimit = Math.min(prefixCostLimit, termCostLimit - remainingCost);
+    if (Math.min(parentBound, partialCost) > rowCostLimit) {
+      return;
+    }
+    const minColumn = depth <= SINGLE_OMISSION_LENGTH && this.sharesFirstLetter ? depth - 1 : 0;
+    const lowerBound = Math.min(matrix.fillRow(depth, characters[node], minColumn), partialCost);
+    if (lowerBound > rowCostLimit) {
+      return;
+    }
+
+    const wholeCost = matrix.getCost(depth, this.key.length);
+    const wrongSuffixCost = matrix.getCost(depth, stemLength) + EDIT_COSTS.wrongSuffix;
+    const stemCost = Math.min(partialCost, wrongSuffixCost);
+    if (Math.min(wholeCost, stemCost) <= termCostLimit) {
+      this.addNodeTerms(node, wholeCost, stemCost);
+    }
+    this.visitChildren(
+      node,
+      depth + 1,
+      lowerBound,
+      Math.min(stemCost, wholeCost + EDIT_COSTS.truncation)
+    );
+  }
+
+  private addNodeTerms(node: number, wholeCost: number, stemCost: number): void {
     for (const { form, zipfFrequency, suggestMode } of getNodeTerms(this.trie, node)) {
       const cost = suggestMode === "completion" ? Math.min(wholeCost, stemCost) : wholeCost;
-      if (cost <= costLimit && zipfFrequency - cost > this.minScore) {
-        this.addCandidate({ form, score: zipfFrequency - cost });
+      const score = getFrequencyScore(zipfFrequency) - cost;
+      if (cost <= this.costLimit && score > this.minScore) {
+        this.addCandidate({ form, score });
       }
     }
   }
@@ -121,7 +155,7 @@ export function findNearTerms(
   costLimit: number,
   minScore: number
 ): ScoredForm[] {
-  const search = new EditSearch(trie, key, minScore);
+  const search = new EditSearch(trie, key, Math.max(minScore, -UNREACHABLE_COST));
   // The likeliest subtree comes first, so that its candidates raise minScore for the others.
   const firstLetterNode = findChild(trie, ROOT_NODE, key.charAt(0));
   if (firstLetterNode !== null) {
@@ -129,7 +163,7 @@ export function findNearTerms(
   }
   for (let node = trie.childStarts[ROOT_NODE]; node < trie.childStarts[ROOT_NODE + 1]; node++) {
     if (node !== firstLetterNode) {
-      search.searchSubtree(node, Math.min(costLimit, OTHER_FIRST_LETTER_COST_LIMIT));
+      search.searchSubtree(node, costLimit);
     }
   }
   return search.candidates;

@@ -1,14 +1,20 @@
 const FIRST_LETTER_CODE = "a".charCodeAt(0);
 const LAST_LETTER_CODE = "z".charCodeAt(0);
 
+export const ALL_LETTERS_MASK = (1 << 26) - 1;
+
+/** Returns the mask of the character `code` alone, or 0 if that is not one of a to z. */
+export function getLetterBit(code: number): number {
+  return code >= FIRST_LETTER_CODE && code <= LAST_LETTER_CODE
+    ? 1 << (code - FIRST_LETTER_CODE)
+    : 0;
+}
+
 /** Returns the set of the letters a to z in `text` from `startIndex` on, as one bit per letter. */
 export function getLetterMask(text: string, startIndex: number): number {
   let mask = 0;
   for (let index = startIndex; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    if (code >= FIRST_LETTER_CODE && code <= LAST_LETTER_CODE) {
-      mask |= 1 << (code - FIRST_LETTER_CODE);
-    }
+    mask |= getLetterBit(text.charCodeAt(index));
   }
   return mask;
 }

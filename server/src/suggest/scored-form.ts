@@ -1,10 +1,15 @@
-/** A candidate that scores this far below the best one is left out. In Zipf units. */
-const SCORE_MARGIN = 4;
+/** A candidate that scores this far below the best one is left out. */
+const SCORE_MARGIN = 400;
 
 export interface ScoredForm {
   form: string;
-  /** The Zipf frequency minus the cost of the errors: log10 of a noisy-channel probability. */
+  /** The frequency score minus the cost of the errors: a noisy-channel log probability. */
   score: number;
+}
+
+/** Converts `zipfFrequency` to the unit of scores and edit costs. */
+export function getFrequencyScore(zipfFrequency: number): number {
+  return Math.round(zipfFrequency * 100);
 }
 
 export function sortByScore(forms: ScoredForm[]): ScoredForm[] {

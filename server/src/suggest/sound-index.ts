@@ -1,11 +1,11 @@
 import { doubleMetaphone } from "double-metaphone";
 
 import { EditMatrix } from "./edit-matrix";
-import type { ScoredForm } from "./scored-form";
+import { getFrequencyScore, type ScoredForm } from "./scored-form";
 import { getSearchKey, type SuggestTerm } from "./term-trie";
 
 /** Spelling by ear is one decision with many edits, so it has a fixed cost and cheaper edits. */
-const PHONETIC_SPELLING_COST = 2.5;
+const PHONETIC_SPELLING_COST = 250;
 const PHONETIC_EDIT_WEIGHT = 0.3;
 /** A shorter sound key, such as "KT", is shared by too many words to identify one. */
 const MIN_SOUND_KEY_LENGTH = 3;
@@ -36,7 +36,10 @@ export function findSoundAlikes(soundIndex: SoundIndex, key: string): ScoredForm
       const editCost = matrix.computeTermCost(getSearchKey(form));
       return {
         form,
-        score: zipfFrequency - PHONETIC_SPELLING_COST - PHONETIC_EDIT_WEIGHT * editCost,
+        score:
+          getFrequencyScore(zipfFrequency) -
+          PHONETIC_SPELLING_COST -
+          Math.round(PHONETIC_EDIT_WEIGHT * editCost),
       };
     });
 }

@@ -93,6 +93,8 @@ describe("corrections", () => {
     ["a needless space", "ice berg", "iceberg"],
     ["an adjacent key in the first letter", "gappy", "happy"],
     ["a missing first letter", "nowledge", "knowledge"],
+    ["a missing prefix", "gredients", "ingredients"],
+    ["a missing syllable", "rember", "remember"],
     ["a long phrase", "let the cat out off teh bag", "let the cat out of the bag"],
   ])("repair %s", (_, query, form) => {
     expect(suggestTerms(query, { [form]: 3 })).toEqual([form]);

@@ -3,7 +3,7 @@ import { COMPLETION_LIMIT } from "@akin/contract";
 import { findCompletions } from "./completions";
 import { SEPARATORS } from "./edit-costs";
 import { findNearTerms } from "./edit-search";
-import { getMinScore, type ScoredForm, sortByScore } from "./scored-form";
+import { getFrequencyScore, getMinScore, type ScoredForm, sortByScore } from "./scored-form";
 import { buildSoundIndex, findSoundAlikes, type SoundIndex } from "./sound-index";
 import {
   buildTermTrie,
@@ -16,15 +16,15 @@ import {
 
 export type { SuggestTerm };
 
-// Costs and margins are in Zipf units, like the edit costs.
+// Costs and margins are in hundredths of a Zipf unit, like the edit costs.
 /** The cost limit grows with the query, from about one error to about four. */
-const COST_LIMIT_PER_CHARACTER = 1.3;
-const MAX_COST_LIMIT = 7;
+const COST_LIMIT_PER_CHARACTER = 130;
+const MAX_COST_LIMIT = 700;
 /** The limit is lower for a query that starts a term, as it may need no correction. */
-const PREFIX_COST_LIMIT_PER_CHARACTER = 1;
-const MAX_PREFIX_COST_LIMIT = 3;
+const PREFIX_COST_LIMIT_PER_CHARACTER = 100;
+const MAX_PREFIX_COST_LIMIT = 300;
 /** A correction that scores this far below the best completion is left out. */
-const COMPLETION_MARGIN = 1.8;
+const COMPLETION_MARGIN = 180;
 /** A shorter query is the start of a word rather than a misspelling, if any word starts with it. */
 const MIN_CORRECTED_PREFIX_LENGTH = 3;
 
@@ -34,7 +34,7 @@ export interface Suggester {
 }
 
 function scoreByFrequency({ form, zipfFrequency }: SuggestTerm): ScoredForm {
-  return { form, score: zipfFrequency };
+  return { form, score: getFrequencyScore(zipfFrequency) };
 }
 
 /** Returns the suggestions for `query`, or none unless it is a term or the start of one. */
@@ -44,7 +44,7 @@ function completePrefix(trie: TermTrie, query: string): ScoredForm[] {
   const exactMatches = sortByScore(
     nodes.flatMap((node) => getNodeTerms(trie, node)).map(scoreByFrequency)
   );
-  const completions = nodes.flatMap((node) => findCompletions(trie, node)).map(scoreByFrequency);
+  const completions = nodes.flatMap((node) => findCompletions(trie, node));
   if (exactMatches.length + completions.length === 0) {
     return [];
   }
@@ -70,10 +70,10 @@ function correctSpelling(trie: TermTrie, soundIndex: SoundIndex, query: string):
   const costLimit = Math.min(MAX_COST_LIMIT, COST_LIMIT_PER_CHARACTER * key.length);
   // "icecr" is the start of "ice cream".
   const unseparated = findNodes(trie, key, SEPARATORS).flatMap((node) => [
-    ...getNodeTerms(trie, node),
+    ...getNodeTerms(trie, node).map(scoreByFrequency),
     ...findCompletions(trie, node),
   ]);
-  const candidates = [...unseparated.map(scoreByFrequency), ...findSoundAlikes(soundIndex, key)];
+  const candidates = [...unseparated, ...findSoundAlikes(soundIndex, key)];
   // The slowest search comes last, as the candidates so far bound it.
   candidates.push(...findNearTerms(trie, key, costLimit, getMinScore(candidates)));
   const minScore = getMinScore(candidates);

@@ -1,6 +1,7 @@
 import { removeDiacritics } from "@akin/contract";
 
 import { getLetterMask } from "./letter-mask";
+import { getFrequencyScore } from "./scored-form";
 
 export interface SuggestTerm {
   form: string;
@@ -24,8 +25,8 @@ export interface TermTrie {
   /** The range of `terms` whose search key ends at the node. */
   termStarts: Int32Array;
   termEnds: Int32Array;
-  /** The highest Zipf frequency in the subtree. */
-  maxFrequencies: Float32Array;
+  /** The highest frequency score in the subtree. */
+  maxScores: Int16Array;
   /** The letters of the node and its descendants. */
   letterMasks: Int32Array;
   /** The length of the longest search key in the subtree. */
@@ -67,7 +68,7 @@ export function buildTermTrie(terms: SuggestTerm[]): TermTrie {
     childStarts: new Int32Array(nodeCount + 1).fill(nodeCount),
     termStarts: new Int32Array(nodeCount),
     termEnds: new Int32Array(nodeCount),
-    maxFrequencies: new Float32Array(nodeCount),
+    maxScores: new Int16Array(nodeCount),
     letterMasks: new Int32Array(nodeCount),
     maxKeyLengths: new Uint16Array(nodeCount),
   };
@@ -82,7 +83,7 @@ export function buildTermTrie(terms: SuggestTerm[]): TermTrie {
     trie.termEnds[node] = trie.termStarts[node];
     for (let index = trie.termStarts[node]; index < subtreeTermEnds[node]; index++) {
       const { term, key } = entries[index];
-      trie.maxFrequencies[node] = Math.max(trie.maxFrequencies[node], term.zipfFrequency);
+      trie.maxScores[node] = Math.max(trie.maxScores[node], getFrequencyScore(term.zipfFrequency));
       trie.maxKeyLengths[node] = Math.max(trie.maxKeyLengths[node], key.length);
       trie.letterMasks[node] |= getLetterMask(key, Math.max(0, depth - 1));
       if (key.length === depth) {
