@@ -3,6 +3,8 @@ import type { Locator, Page } from "playwright-core";
 
 /** Holds about 160 rows. The list is virtualized, so a row outside the viewport does not exist. */
 const TALL_VIEWPORT = { width: 390, height: 8000 };
+/** `primaryContainer` of the light theme, as a computed style. */
+const TINT_COLOR = "rgb(220, 235, 229)";
 
 export interface RenderedRow {
   term: string;
@@ -90,7 +92,7 @@ export async function readSections(page: Page): Promise<RenderedSection[]> {
       sections.at(-1)?.rows.push({
         term: item.text,
         isBold: item.fontFamily.includes("700Bold"),
-        isTinted: item.backgroundColor !== "rgba(0, 0, 0, 0)",
+        isTinted: item.backgroundColor === TINT_COLOR,
       });
     }
   }

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useScreenState } from "../contexts/ScreenStateContext";
 import { useSettings } from "../contexts/SettingsContext";
+import { runAfterPaint } from "../utils/runAfterPaint";
 import type { ListOptions } from "../utils/suggestionSections";
 import { useChangeSettings } from "./useChangeSettings";
 
@@ -27,8 +28,10 @@ export function useListOptions(entryId: string): ListOptionsState {
   function changeOptions(changes: Partial<ListOptions>): void {
     setOptions((current) => ({ ...current, ...changes }));
     // Sort and Grouped have defaults in Settings; the register filter carries over instead.
-    if (changes.registerFilter !== undefined) {
-      void changeSettings({ registerFilter: changes.registerFilter });
+    const nextFilter = changes.registerFilter;
+    if (nextFilter !== undefined) {
+      // A change of settings renders every screen that reads them.
+      runAfterPaint(() => void changeSettings({ registerFilter: nextFilter }));
     }
   }
 

@@ -21,6 +21,8 @@ interface ResultsScrollOptions {
 
 interface ResultsScroll {
   activeSectionIndex: number;
+  /** Reads the items from the list, so that a callback keeps its identity when they change. */
+  getItems: () => readonly ResultItem[];
   scrollToSection: (sectionIndex: number) => void;
   scrollProps: Pick<
     LegendListProps<ResultItem>,
@@ -48,7 +50,6 @@ export function useResultsScroll({
   // A tapped tab stays active until the user scrolls: the last section may not reach the top.
   const isSelectionLockedRef = useRef(false);
 
-  // Read from the list, so that the callbacks keep their identity when the items change.
   function getItems(): readonly ResultItem[] {
     return listRef.current?.getState().data ?? [];
   }
@@ -67,6 +68,7 @@ export function useResultsScroll({
 
   return {
     activeSectionIndex,
+    getItems,
     scrollToSection,
     scrollProps: {
       ...initialScrollProps,
@@ -87,7 +89,7 @@ export function useResultsScroll({
       },
       onFirstVisibleItemChanged: ({ index, item }) => {
         if (!isSelectionLockedRef.current) {
-          setActiveSectionIndex((getItems()[index + COVERED_ITEM_COUNT] ?? item).sectionIndex);
+          setActiveSectionIndex((items[index + COVERED_ITEM_COUNT] ?? item).sectionIndex);
         }
       },
     },

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import type { Role } from "react-native";
-import { State } from "react-native-gesture-handler";
+import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { flushUpdates } from "./renderApp";
@@ -40,7 +40,10 @@ export async function pressSuggestion(term: string): Promise<void> {
 }
 
 export async function longPressSuggestion(term: string): Promise<void> {
-  act(() => fireGestureHandler(getByGestureTestId(`long-press:${term}`)));
+  const [row] = screen
+    .getAllByTestId("suggestion-row")
+    .filter((candidate) => within(candidate).queryByText(term) !== null);
+  act(() => fireGestureHandler(row.findByType(GestureDetector).props.gesture));
   await flushUpdates();
 }
 

@@ -10,7 +10,7 @@ interface SectionItem extends BaseItem {
   section: SuggestionSection;
 }
 
-interface SuggestionItem extends BaseItem {
+export interface SuggestionItem extends BaseItem {
   type: "suggestion";
   suggestion: RankedSuggestion;
   isTinted: boolean;

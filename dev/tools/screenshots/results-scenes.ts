@@ -14,6 +14,16 @@ function selectOption(page: Page, name: string): Promise<void> {
 
 const AVOID_PATH = getResultsPath("avoid");
 
+/** The last tabs mount after the rows, so their number comes from the first card's counter. */
+async function selectLastMeaning(page: Page): Promise<void> {
+  const counterText = await page.getByText(/^1 of \d+$/).innerText();
+  const senseCount = Number(counterText.split(" ").at(-1));
+  await page
+    .getByRole("tab")
+    .nth(senseCount - 1)
+    .click();
+}
+
 export const RESULTS_SCENES: Scene[] = [
   { name: "results", path: AVOID_PATH, needsIndex: true, isMain: true, expectedText: /^1 of \d/ },
   {
@@ -72,7 +82,7 @@ export const RESULTS_SCENES: Scene[] = [
     name: "results-largest-entry-last-meaning",
     path: getResultsPath("break"),
     needsIndex: true,
-    prepare: ({ page }) => page.getByRole("tab").last().click(),
+    prepare: ({ page }) => selectLastMeaning(page),
     expectedText: /^(\d+) of \1$/,
   },
   {

@@ -12,7 +12,7 @@ interface CardSegmentProps extends PropsWithChildren {
 
 /** One item of a virtualized list, drawn so that consecutive items look like a single card. */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
-  const styles = useStyles();
+  const styles = useCardSegmentStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
       {children}
@@ -21,7 +21,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   );
 }
 
-const useStyles = createThemedStyles((colors) =>
+/** Also for list items that render often, and save a view by being their own segment. */
+export const useCardSegmentStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     segment: {
       marginHorizontal: SCREEN_MARGIN,

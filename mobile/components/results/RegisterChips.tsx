@@ -11,6 +11,35 @@ import { AppText } from "../text/AppText";
 
 const REGISTER_FILTERS = Object.keys(REGISTER_FILTER_LABELS) as RegisterFilter[];
 
+interface RegisterChipProps {
+  value: RegisterFilter;
+  isSelected: boolean;
+  onSelect: (value: RegisterFilter) => void;
+}
+
+// A separate component, so that a new selection renders two chips instead of all.
+function RegisterChip({ value, isSelected, onSelect }: RegisterChipProps): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(value)}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText
+          variant={isNarrow ? "tag" : "control"}
+          color={isSelected ? "onInverseSurface" : "onSurface"}
+        >
+          {REGISTER_FILTER_LABELS[value]}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 interface RegisterChipsProps {
   value: RegisterFilter;
   onChange: (value: RegisterFilter) => void;
@@ -18,30 +47,16 @@ interface RegisterChipsProps {
 
 export function RegisterChips({ value, onChange }: RegisterChipsProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrowWindow();
   return (
     <View role="radiogroup" aria-label="Register" style={styles.chips}>
-      {REGISTER_FILTERS.map((registerFilter) => {
-        const isSelected = registerFilter === value;
-        return (
-          <Touchable
-            key={registerFilter}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(registerFilter)}
-            style={styles.touchTarget}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText
-                variant={isNarrow ? "tag" : "control"}
-                color={isSelected ? "onInverseSurface" : "onSurface"}
-              >
-                {REGISTER_FILTER_LABELS[registerFilter]}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {REGISTER_FILTERS.map((filter) => (
+        <RegisterChip
+          key={filter}
+          value={filter}
+          isSelected={filter === value}
+          onSelect={onChange}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import type { Suggestion } from "@akin/contract";
 import { type ComponentProps, createContext, type ReactElement } from "react";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
@@ -12,7 +11,7 @@ import { SuggestionRow } from "./SuggestionRow";
 interface ResultListState {
   senseCount: number;
   onSelectTerm: (term: string) => void;
-  onOpenActions: (suggestion: Suggestion) => void;
+  onOpenActions: (itemKey: string) => void;
   onShowMore: (sectionId: string) => void;
 }
 
@@ -48,14 +47,7 @@ export function ResultListItem({ item }: { item: ResultItem }): ReactElement {
       );
     case "suggestion":
       return (
-        <CardSegment isLast={item.isLastInSection}>
-          <SuggestionRow
-            suggestion={item.suggestion}
-            isTinted={item.isTinted}
-            onPress={list.onSelectTerm}
-            onLongPress={list.onOpenActions}
-          />
-        </CardSegment>
+        <SuggestionRow item={item} onPress={list.onSelectTerm} onLongPress={list.onOpenActions} />
       );
     case "showMore":
       return (

@@ -11,7 +11,8 @@ import { QueryHeader } from "./QueryHeader";
 
 interface ResultsHeaderProps {
   term: string;
-  result: LookupResult;
+  /** Null while the lookup is loading. */
+  result: LookupResult | null;
   options: ListOptions;
   isFilteredEmpty: boolean;
   onChangeOptions: (changes: Partial<ListOptions>) => void;
@@ -25,11 +26,11 @@ export function ResultsHeader({
   isFilteredEmpty,
   onChangeOptions,
 }: ResultsHeaderProps): ReactElement {
-  const headwordNotice = getHeadwordNotice(result.senses);
+  const headwordNotice = result && getHeadwordNotice(result.senses);
   return (
     <View>
       <QueryHeader term={term} />
-      {result.source === "cache" && (
+      {result?.source === "cache" && (
         <View style={styles.leadingNotice}>
           <Notice icon="cloudOff" color="warning" message="Offline – saved results" />
         </View>
@@ -41,7 +42,7 @@ export function ResultsHeader({
       )}
       <ListControls
         options={options}
-        canGroup={result.senses.length > 1}
+        canGroup={result?.senses.length !== 1}
         onChange={onChangeOptions}
       />
       {isFilteredEmpty && (

@@ -1,4 +1,4 @@
-import type { Suggestion } from "@akin/contract";
+import type { Sense } from "@akin/contract";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
@@ -22,6 +22,7 @@ import {
   SenseTabsContext,
 } from "./ResultListItem";
 import { ResultsHeader } from "./ResultsHeader";
+import { ResultsSkeleton } from "./ResultsSkeleton";
 
 const ESTIMATED_HEADER_HEIGHT = 146;
 // The top bar and the navigation history bar, without the safe-area insets.
@@ -32,10 +33,12 @@ const ESTIMATED_BARS_HEIGHT = 106;
 const MIN_DRAW_DISTANCE = ROW_HEIGHT;
 const MAX_DRAW_DISTANCE = 7 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
+const NO_SENSES: readonly Sense[] = [];
 
 interface ResultsListProps {
   entry: NavigationEntry;
-  result: LookupResult;
+  /** Null while the lookup is loading. */
+  result: LookupResult | null;
   hasRemainderFailed: boolean;
   isHeaderCollapsed: boolean;
   onRetry: () => void;
@@ -69,20 +72,29 @@ export function ResultsList({
   const estimatedListSize = useEstimatedListSize();
   const listRef = useRef<LegendListRef>(null);
 
-  const { senses } = result;
+  const senses = result?.senses ?? NO_SENSES;
   const sections = buildSections(senses, options);
   const items = buildResultItems(sections, options);
-  const isEmpty = sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
+  const isEmpty =
+    result !== null &&
+    sections.every(({ rows, needsRemainder }) => !rows.length && !needsRemainder);
   // At the minimum draw distance, a short list has no spare cell for its pinned tabs, and warns.
-  const isShortList = items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
-  const { activeSectionIndex, scrollToSection, scrollProps } = useResultsScroll({
+  const isShortList =
+    result !== null && items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
+  const { activeSectionIndex, getItems, scrollToSection, scrollProps } = useResultsScroll({
     entryId: entry.id,
     items,
     listRef,
     onHeaderCollapsedChange,
   });
 
-  function openActions({ term, senseId, register, relation }: Suggestion): void {
+  // Takes a key, which a sort or a filter leaves in place, so that no gesture has to be updated.
+  function openActions(itemKey: string): void {
+    const item = getItems().find(({ key }) => key === itemKey);
+    if (item?.type !== "suggestion") {
+      return;
+    }
+    const { term, senseId, register, relation } = item.suggestion;
     haptics.play("longPress");
     dismissHint();
     router.navigate({
@@ -130,6 +142,7 @@ export function ResultsList({
                   onChangeOptions={changeOptions}
                 />
               }
+              ListEmptyComponent={ResultsSkeleton}
               style={styles.list}
               contentContainerStyle={styles.content}
               {...scrollProps}

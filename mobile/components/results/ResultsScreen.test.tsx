@@ -29,6 +29,18 @@ describe("request states", () => {
     expect(screen.getByText("Make visible")).toBeOnTheScreen();
   });
 
+  test("a control that is set before the response applies to its rows", async () => {
+    const services = createSampleServices();
+    const resumeResponses = services.api.pauseResponses();
+    await renderApp({ url: DODGE_URL, services });
+    await press("A–Z", "radio");
+
+    resumeResponses();
+    await flushUpdates();
+
+    expect(getSections().map(getTerms)).toEqual([["avoid", "duck", "show"]]);
+  });
+
   test.each([
     { failure: "network", title: "You're offline" },
     { failure: "timeout", title: "Couldn't load suggestions" },
@@ -163,6 +175,18 @@ describe("sense tabs", () => {
     expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("verb, display");
   });
 
+  test("include every meaning of a large entry", async () => {
+    const services = createSampleServices();
+    const senses = Array.from({ length: 12 }, (_, index) =>
+      buildSense({ id: `break-${index}`, terms: ["snap"] })
+    );
+    services.api.addLookup("break", senses);
+
+    await renderApp({ url: "/results?q=break", services });
+
+    expect(screen.getAllByRole("tab")).toHaveLength(12);
+  });
+
   test("are hidden in the merged list", async () => {
     await renderApp({ url: SHOW_URL });
 
@@ -195,6 +219,15 @@ describe("rows", () => {
     await flushUpdates();
 
     expect(screen.getByRole("heading", { name: "duck" })).toBeOnTheScreen();
+  });
+
+  test("a long press after a sort opens the actions of the row's new term", async () => {
+    await renderApp({ url: DODGE_URL });
+    await press("A–Z", "radio");
+
+    await longPressSuggestion("avoid");
+
+    expect(screen.getByRole("heading", { name: "avoid" })).toBeOnTheScreen();
   });
 
   test("the hint can be dismissed", async () => {

@@ -9,7 +9,6 @@ import { NavigationHistoryBar } from "./NavigationHistoryBar";
 import { NoResults } from "./NoResults";
 import { QueryHeader } from "./QueryHeader";
 import { ResultsList } from "./ResultsList";
-import { ResultsSkeleton } from "./ResultsSkeleton";
 import { ResultsTopBar } from "./ResultsTopBar";
 
 interface ResultsScreenProps {
@@ -27,22 +26,24 @@ export function ResultsScreen({ query, entryId }: ResultsScreenProps): ReactElem
 
   const result = lookup.status === "success" ? lookup.data : null;
   const isUnknownTerm = result?.senses.length === 0;
-  const hasSenses = result !== null && !isUnknownTerm;
+  // The list mounts with the screen, so that the response only has to add rows.
+  const hasList = lookup.status !== "error" && !isUnknownTerm;
 
   return (
     <Screen>
       <ResultsTopBar
         term={query}
-        isTitleVisible={hasSenses && isHeaderCollapsed}
+        isTitleVisible={hasList && isHeaderCollapsed}
         canSave={!isUnknownTerm}
       />
-      {result === null && <QueryHeader term={query} />}
-      {lookup.status === "loading" && <ResultsSkeleton />}
       {lookup.status === "error" && (
-        <LookupError errorKind={lookup.errorKind} onRetry={lookup.retry} />
+        <>
+          <QueryHeader term={query} />
+          <LookupError errorKind={lookup.errorKind} onRetry={lookup.retry} />
+        </>
       )}
       {isUnknownTerm && <NoResults query={query} onSelectTerm={navigationHistory.pushLookup} />}
-      {hasSenses && (
+      {hasList && (
         <ResultsList
           entry={entry}
           result={result}

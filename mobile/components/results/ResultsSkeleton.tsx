@@ -6,12 +6,11 @@ import { Card } from "../card/Card";
 import { Row } from "../card/Row";
 import { Skeleton, SkeletonBar } from "../message/Skeleton";
 
-// A response that arrives sooner replaces an empty screen, so the skeleton does not flash.
+// A response that arrives sooner replaces an empty list, so the skeleton does not flash.
 const APPEARANCE_DELAY_MS = 200;
-const CHIP_WIDTHS = ["12%", "21%", "20%", "22%", "16%"] as const;
 const TERM_WIDTHS = [96, 64, 120, 84, 148, 72, 108, 90, 132, 76];
 
-export function ResultsSkeleton(): ReactElement {
+export function ResultsSkeleton(): ReactElement | null {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -20,20 +19,11 @@ export function ResultsSkeleton(): ReactElement {
   }, []);
 
   if (!isVisible) {
-    return <View style={styles.container} />;
+    return null;
   }
   return (
     <View style={styles.container}>
       <Skeleton label="Loading suggestions">
-        <View style={styles.controls}>
-          <SkeletonBar width={160} height={38} />
-          <SkeletonBar width={92} />
-        </View>
-        <View style={styles.controls}>
-          {CHIP_WIDTHS.map((width) => (
-            <SkeletonBar key={width} width={width} height={35} />
-          ))}
-        </View>
         <Card style={styles.card}>
           <View style={styles.header}>
             <SkeletonBar width={48} height={10} />
@@ -52,13 +42,7 @@ export function ResultsSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingHorizontal: SCREEN_MARGIN, overflow: "hidden" },
-  controls: {
-    height: 45,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  container: { paddingHorizontal: SCREEN_MARGIN },
   card: { marginTop: CARD_GAP },
   header: { padding: CARD_PADDING, gap: 14 },
   row: { justifyContent: "space-between" },

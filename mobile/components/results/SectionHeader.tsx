@@ -5,7 +5,7 @@ import { PART_OF_SPEECH_LABELS } from "../../constants/labels";
 import { CARD_GAP, CARD_PADDING } from "../../constants/layout";
 import { formatGloss } from "../../utils/senseLabels";
 import type { SuggestionSection } from "../../utils/suggestionSections";
-import { CardSegment } from "../card/CardSegment";
+import { useCardSegmentStyles } from "../card/CardSegment";
 import { AppText } from "../text/AppText";
 import { SectionLabel } from "../text/SectionLabel";
 
@@ -31,32 +31,39 @@ function getCounter({ section, sectionIndex, senseCount }: SectionHeaderProps): 
 }
 
 export function SectionHeader(props: SectionHeaderProps): ReactElement {
+  const segmentStyles = useCardSegmentStyles();
   const { section } = props;
   const gloss = section.sense?.gloss ?? "";
   return (
-    <View style={styles.container}>
-      <CardSegment isFirst>
-        <View testID="sense-header" accessible role="heading" style={styles.header}>
-          <View style={styles.labels}>
-            <SectionLabel color="primary" style={styles.title}>
-              {getTitle(section)}
-            </SectionLabel>
-            <SectionLabel>{getCounter(props)}</SectionLabel>
-          </View>
-          {gloss !== "" && (
-            <AppText variant="body" font="italic">
-              {formatGloss(gloss)}
-            </AppText>
-          )}
-        </View>
-      </CardSegment>
+    <View
+      testID="sense-header"
+      accessible
+      role="heading"
+      style={[segmentStyles.segment, segmentStyles.first, styles.header]}
+    >
+      <View style={styles.labels}>
+        <SectionLabel color="primary" style={styles.title}>
+          {getTitle(section)}
+        </SectionLabel>
+        <SectionLabel>{getCounter(props)}</SectionLabel>
+      </View>
+      {gloss !== "" && (
+        <AppText variant="body" font="italic">
+          {formatGloss(gloss)}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: CARD_GAP },
-  header: { paddingHorizontal: CARD_PADDING, paddingTop: 15, paddingBottom: 12, gap: 4 },
+  header: {
+    marginTop: CARD_GAP,
+    paddingHorizontal: CARD_PADDING,
+    paddingTop: 15,
+    paddingBottom: 12,
+    gap: 4,
+  },
   labels: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,5 +1,5 @@
 import type { PartOfSpeech, Sense } from "@akin/contract";
-import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -12,6 +12,8 @@ import { AppText } from "../text/AppText";
 
 // Keeps part of the previous tab visible beside the active one.
 const ACTIVE_TAB_OFFSET = 72;
+// About as many as fit on a phone. The others mount after the rows have been drawn.
+const INITIAL_TAB_COUNT = 6;
 
 interface SenseTabProps {
   index: number;
@@ -65,10 +67,14 @@ export function SenseTabBar({ senses, activeIndex, onSelect }: SenseTabBarProps)
   const scrollViewRef = useRef<ScrollView>(null);
   const tabOffsetsRef = useRef(new Map<number, number>());
   const keywords = getSenseKeywords(senses);
+  const tabCount = useDeferredValue(senses.length, INITIAL_TAB_COUNT);
 
   function revealTab(index: number): void {
-    const x = Math.max(0, (tabOffsetsRef.current.get(index) ?? 0) - ACTIVE_TAB_OFFSET);
-    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    const tabOffset = tabOffsetsRef.current.get(index);
+    if (tabOffset !== undefined) {
+      const x = Math.max(0, tabOffset - ACTIVE_TAB_OFFSET);
+      scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    }
   }
 
   const revealActiveTab = useEffectEvent(revealTab);
@@ -94,7 +100,7 @@ export function SenseTabBar({ senses, activeIndex, onSelect }: SenseTabBarProps)
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        {senses.map(({ id, pos }, index) => (
+        {senses.slice(0, tabCount).map(({ id, pos }, index) => (
           <SenseTab
             key={id}
             index={index}

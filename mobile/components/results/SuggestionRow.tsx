@@ -1,25 +1,26 @@
-import type { Suggestion } from "@akin/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { REGISTER_COLORS } from "../../constants/labels";
-import { PILL_RADIUS } from "../../constants/layout";
+import { CARD_PADDING, PILL_RADIUS } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
+import type { SuggestionItem } from "../../utils/resultItems";
 import type { RankedSuggestion } from "../../utils/suggestionSections";
+import { useCardSegmentStyles } from "../card/CardSegment";
 import { PressableRow } from "../card/Row";
+import { Separator } from "../card/Separator";
 import { AppText } from "../text/AppText";
+import { LongPressArea } from "./LongPressArea";
 
-const LONG_PRESS_DURATION_MS = 350;
 const BAR_WIDTH = 34;
 const BAR_HEIGHT = 4;
+const BAR_GAP = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: "longpress", label: "More actions" }];
 
 interface SuggestionRowProps {
-  suggestion: RankedSuggestion;
-  isTinted: boolean;
+  item: SuggestionItem;
   onPress: (term: string) => void;
-  onLongPress: (suggestion: Suggestion) => void;
+  onLongPress: (itemKey: string) => void;
 }
 
 function getAccessibilityLabel(suggestion: RankedSuggestion): string {
@@ -34,65 +35,77 @@ function getAccessibilityLabel(suggestion: RankedSuggestion): string {
     .join(", ");
 }
 
-export function SuggestionRow({
-  suggestion,
-  isTinted,
-  onPress,
-  onLongPress,
-}: SuggestionRowProps): ReactElement {
+function getBarStyle(relativeScore: number): ViewStyle {
+  const width = Math.max(BAR_HEIGHT, relativeScore * BAR_WIDTH);
+  return { width, marginRight: BAR_WIDTH - width };
+}
+
+/** Has no nested views, because a sort or a filter would render each of them in every row. */
+export function SuggestionRow({ item, onPress, onLongPress }: SuggestionRowProps): ReactElement {
   const styles = useStyles();
+  const segmentStyles = useCardSegmentStyles();
+  const { key, suggestion, isTinted, isLastInSection } = item;
   const { term, relativeScore, register, relation, isTopRanked } = suggestion;
 
-  const longPress = Gesture.LongPress()
-    .withTestId(`long-press:${term}`)
-    .minDuration(LONG_PRESS_DURATION_MS)
-    .runOnJS(true)
-    .onStart(() => onLongPress(suggestion));
-
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
-      <PressableRow
-        testID="suggestion-row"
-        aria-label={getAccessibilityLabel(suggestion)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onLongPress(suggestion)}
-        onPress={() => onPress(term)}
-        style={isTinted && styles.tinted}
+    <PressableRow
+      testID="suggestion-row"
+      aria-label={getAccessibilityLabel(suggestion)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onLongPress(key)}
+      onPress={() => onPress(term)}
+      style={[
+        segmentStyles.segment,
+        isLastInSection && segmentStyles.last,
+        styles.row,
+        isTinted && styles.tinted,
+      ]}
+    >
+      <AppText
+        testID="suggestion-term"
+        font={isTopRanked ? "bold" : "regular"}
+        color={isTinted ? "primary" : "onSurface"}
+        style={styles.term}
       >
-        <View style={styles.texts}>
-          <AppText
-            testID="suggestion-term"
-            font={isTopRanked ? "bold" : "regular"}
-            color={isTinted ? "primary" : "onSurface"}
-            style={styles.term}
-          >
-            {term}
-          </AppText>
-          {register !== "neutral" && (
-            <AppText variant="tag" font="italic" color={REGISTER_COLORS[register]}>
-              {register}
-            </AppText>
-          )}
-          {relation === "analogy" && (
-            <AppText variant="tag" font="italic" color="onSurfaceVariant">
-              related
-            </AppText>
-          )}
-        </View>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: Math.max(BAR_HEIGHT, relativeScore * BAR_WIDTH) }]} />
-        </View>
-      </PressableRow>
-    </GestureDetector>
+        {term}
+      </AppText>
+      {register !== "neutral" && (
+        <AppText variant="tag" font="italic" color={REGISTER_COLORS[register]}>
+          {register}
+        </AppText>
+      )}
+      {relation === "analogy" && (
+        <AppText variant="tag" font="italic" color="onSurfaceVariant">
+          related
+        </AppText>
+      )}
+      <View style={styles.track} />
+      <View style={[styles.track, styles.bar, getBarStyle(relativeScore)]} />
+      <Separator style={segmentStyles.separator} />
+      <LongPressArea itemKey={key} onLongPress={onLongPress} />
+    </PressableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
+    // The tags wrap below a long term, and the bar stays centered beside them.
+    row: {
+      paddingRight: CARD_PADDING + BAR_WIDTH + BAR_GAP,
+      flexWrap: "wrap",
+      alignContent: "center",
+      columnGap: 8,
+    },
     tinted: { backgroundColor: colors.primaryContainer },
-    texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
     term: { flexGrow: 1, flexShrink: 1 },
-    track: { width: BAR_WIDTH, borderRadius: PILL_RADIUS, backgroundColor: colors.outline },
-    bar: { height: BAR_HEIGHT, borderRadius: PILL_RADIUS, backgroundColor: colors.primary },
+    track: {
+      position: "absolute",
+      right: CARD_PADDING,
+      width: BAR_WIDTH,
+      height: BAR_HEIGHT,
+      borderRadius: PILL_RADIUS,
+      backgroundColor: colors.outline,
+    },
+    bar: { backgroundColor: colors.primary },
   })
 );
