@@ -17,7 +17,7 @@ export interface Queryable {
 export interface Database extends Queryable {
   /** Commits if `callback` resolves, and rolls back if it rejects. */
   runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result>;
-  /** Calls `listener` when the server or the network closes a connection. */
+  /** Calls `listener` when the server or the network closes an idle connection. */
   onConnectionLost(listener: () => void): void;
   close(): Promise<void>;
 }

@@ -15,8 +15,8 @@ const OTHER_FIRST_LETTER_COST_LIMIT = 400;
 const MISSING_LETTER_COST = 190;
 /** A term may be this many characters shorter than the query's stem. */
 const MAX_EXTRA_CHARACTER_COUNT = 3;
-/** In a term with the query's first letter, at most one of this many first characters is omitted. */
-const SINGLE_OMISSION_LENGTH = 4;
+/** Up to this depth, the lower bound of a term with the query's first letter allows one omission. */
+const SINGLE_OMISSION_DEPTH = 4;
 
 /** A common English suffix, after a stem of at least 4 letters. */
 const SUFFIX =
@@ -111,7 +111,7 @@ class EditSearch {
     if (Math.min(parentBound, partialCost) > rowCostLimit) {
       return;
     }
-    const minColumn = depth <= SINGLE_OMISSION_LENGTH && this.sharesFirstLetter ? depth - 1 : 0;
+    const minColumn = depth <= SINGLE_OMISSION_DEPTH && this.sharesFirstLetter ? depth - 1 : 0;
     const lowerBound = Math.min(matrix.fillRow(depth, characters[node], minColumn), partialCost);
     if (lowerBound > rowCostLimit) {
       return;
