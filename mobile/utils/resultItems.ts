@@ -19,11 +19,11 @@ export interface SuggestionItem extends BaseItem {
 
 interface SenseTabsItem extends BaseItem {
   type: "senseTabs";
+  /** True in the merged list, which keeps the tabs mounted so that leaving it is fast. */
+  isHidden: boolean;
 }
 
 export type ResultItem = SenseTabsItem | SectionItem | SuggestionItem;
-
-const SENSE_TABS_ITEM: SenseTabsItem = { type: "senseTabs", key: "senseTabs", sectionIndex: 0 };
 
 function getFooterType(section: SuggestionSection): SectionItem["type"] | null {
   if (section.nextPageCount > 0) {
@@ -65,10 +65,14 @@ export function buildResultItems(
   options: ListOptions
 ): ResultItem[] {
   const items = sections.flatMap((section, index) => buildSectionItems(section, index, options));
-  return sections.length > 1 ? [SENSE_TABS_ITEM, ...items] : items;
+  const isMerged = sections[0]?.sense === null;
+  if (sections.length <= 1 && !isMerged) {
+    return items;
+  }
+  return [{ type: "senseTabs", key: "senseTabs", sectionIndex: 0, isHidden: isMerged }, ...items];
 }
 
-/** True if both items are suggestion rows with equal content, so the row needs no new render. */
-export function isSameSuggestionItem(first: ResultItem, second: ResultItem): boolean {
-  return first.type === "suggestion" && JSON.stringify(first) === JSON.stringify(second);
+/** True if the items are equal, so the cell needs no new render. A section is too large to compare. */
+export function isSameItem(first: ResultItem, second: ResultItem): boolean {
+  return !("section" in first) && JSON.stringify(first) === JSON.stringify(second);
 }

@@ -1,4 +1,5 @@
 import { type ComponentProps, createContext, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
 import type { ResultItem } from "../../utils/resultItems";
@@ -36,7 +37,11 @@ export function ResultListItem({ item }: { item: ResultItem }): ReactElement {
 
   switch (item.type) {
     case "senseTabs":
-      return <SenseTabsItem />;
+      return (
+        <View style={item.isHidden && styles.hidden}>
+          <SenseTabsItem />
+        </View>
+      );
     case "header":
       return (
         <SectionHeader
@@ -69,3 +74,7 @@ export function ResultListItem({ item }: { item: ResultItem }): ReactElement {
       );
   }
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+});

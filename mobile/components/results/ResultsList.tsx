@@ -12,7 +12,7 @@ import { useLongPressHint } from "../../hooks/useLongPressHint";
 import { useResultsScroll } from "../../hooks/useResultsScroll";
 import type { LookupResult } from "../../storage/records";
 import type { NavigationEntry } from "../../utils/navigationHistory";
-import { buildResultItems, isSameSuggestionItem, type ResultItem } from "../../utils/resultItems";
+import { buildResultItems, isSameItem, type ResultItem } from "../../utils/resultItems";
 import { buildSections } from "../../utils/suggestionSections";
 import { LongPressHint } from "./LongPressHint";
 import {
@@ -25,6 +25,8 @@ import { ResultsHeader } from "./ResultsHeader";
 import { ResultsSkeleton } from "./ResultsSkeleton";
 
 const ESTIMATED_HEADER_HEIGHT = 146;
+// The mean of the rows and the taller section headers.
+const ESTIMATED_ITEM_HEIGHT = 52;
 // The top bar and the navigation history bar, without the safe-area insets.
 const ESTIMATED_BARS_HEIGHT = 106;
 // A change of sort or filter renders every mounted row, so few are mounted offscreen while the
@@ -125,14 +127,14 @@ export function ResultsList({
               getItemType={(item) => item.type}
               recycleItems
               showImmediately
-              itemsAreEqual={isSameSuggestionItem}
+              itemsAreEqual={isSameItem}
               drawDistance={
                 isHeaderCollapsed || isShortList ? MAX_DRAW_DISTANCE : MIN_DRAW_DISTANCE
               }
-              estimatedItemSize={ROW_HEIGHT}
+              estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
               estimatedListSize={estimatedListSize}
               estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
-              stickyHeaderIndices={sections.length > 1 ? SENSE_TABS_INDICES : undefined}
+              stickyHeaderIndices={senses.length > 1 ? SENSE_TABS_INDICES : undefined}
               ListHeaderComponent={
                 <ResultsHeader
                   term={entry.text}
