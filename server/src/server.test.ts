@@ -23,6 +23,14 @@ test("SIGTERM lets a request in progress finish, then exits with code 0", async 
   expect((await pendingResult).exitCode).toBe(0);
 });
 
+test("the last log line is written before the process exits", async () => {
+  const { child, getLog } = await startServerProcess(databaseUrl);
+  const pendingResult = waitForResult(child);
+  child.kill("SIGTERM");
+  await pendingResult;
+  await expect.poll(getLog).toContain("shutting down");
+});
+
 test("the server exits with one message if DATABASE_URL is not set", async () => {
   expect(await waitForResult(spawnEntryPoint("server", { DATABASE_URL: "" }))).toEqual({
     exitCode: 1,

@@ -4,6 +4,10 @@ import {
   type FastifyServerOptions,
   LogController,
 } from "fastify";
+import pino from "pino";
+
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 250;
 
 export interface LogDestination {
   write(line: string): void;
@@ -36,10 +40,19 @@ class PrivateLogController extends LogController {
   }
 }
 
+/** Standard output, with one write for many lines. pino flushes the buffer when the process exits. */
+function createBufferedDestination(): LogDestination {
+  return pino.destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+}
+
 /** Returns Fastify's options for JSON logs without query text, comments, install ids or addresses. */
 export function createLogOptions(
   level: string,
-  destination?: LogDestination
+  destination: LogDestination = createBufferedDestination()
 ): Pick<FastifyServerOptions, "logger" | "logController"> {
   return {
     logController: new PrivateLogController(),

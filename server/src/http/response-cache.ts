@@ -35,13 +35,16 @@ export class ResponseCache {
     sizeCalculation: ({ body }) => body.byteLength,
   });
 
-  /** Sends the response for `key`, and calls `createJson` only if that is not in the cache. */
-  async sendResponse(
+  /**
+   * Sets the headers of the response for `key` on `reply`, and resolves to its body. Calls
+   * `createJson` only if that response is not in the cache.
+   */
+  async prepareResponse(
     request: FastifyRequest,
     reply: FastifyReply,
     key: string,
     createJson: () => Promise<string>
-  ): Promise<FastifyReply> {
+  ): Promise<Uint8Array> {
     const usesGzip = negotiate(request.headers["accept-encoding"] ?? "", ["gzip"]) === "gzip";
     const cacheKey = `${usesGzip ? "gzip" : "identity"}:${key}`;
     let response = this.responses.get(cacheKey);
@@ -52,9 +55,7 @@ export class ResponseCache {
     if (usesGzip) {
       reply.header("content-encoding", "gzip");
     }
-    return reply
-      .type("application/json; charset=utf-8")
-      .header("etag", response.etag)
-      .send(response.body);
+    reply.type("application/json; charset=utf-8").header("etag", response.etag);
+    return response.body;
   }
 }

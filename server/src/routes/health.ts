@@ -8,6 +8,7 @@ export const healthRoute: RoutePlugin = async (app, { database, snapshotStore })
   app.get("/health", { schema }, async (_request, reply) => {
     await database.query("SELECT 1");
     const { indexVersion } = await snapshotStore.getSnapshot();
-    return reply.header("cache-control", "no-store").send({ status: "ok", indexVersion });
+    reply.header("cache-control", "no-store");
+    return { status: "ok" as const, indexVersion };
   });
 };

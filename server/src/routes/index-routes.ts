@@ -18,8 +18,12 @@ export const indexRoutes: RoutePlugin = async (app, { database, snapshotStore })
   app.addHook("preHandler", async (_request, reply) => {
     // Rejects while no index is loaded, when an empty answer would be wrong and cacheable.
     await snapshotStore.getSnapshot();
-    const varyHeaders = [reply.getHeader("vary") ?? [], "accept-encoding"].flat();
-    reply.header("cache-control", CACHE_CONTROL).header("vary", varyHeaders.join(", "));
+    const corsVary = reply.getHeader("vary");
+    reply.header("cache-control", CACHE_CONTROL);
+    reply.header(
+      "vary",
+      corsVary === undefined ? "accept-encoding" : `${corsVary}, accept-encoding`
+    );
   });
 
   const routes = [lookupRoute, moreSuggestionsRoute, suggestRoute, translateRoute, examplesRoute];

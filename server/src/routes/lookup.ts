@@ -24,7 +24,7 @@ export const lookupRoute: RoutePlugin = async (app, { database, snapshotStore })
   app.get("/lookup", options, async (request, reply) => {
     const text = request.query.q;
     const { overlay, lookupCache } = await snapshotStore.getSnapshot();
-    return lookupCache.sendResponse(request, reply, text, () =>
+    return lookupCache.prepareResponse(request, reply, text, () =>
       lookUpTerm(database, overlay, text)
     );
   });

@@ -23,6 +23,7 @@ export const moreSuggestionsRoute: RoutePlugin = async (app, { database, snapsho
       throw new ApiError(400, "invalid_request", `offset: must be at most the total, ${total}`);
     }
     const recordsJson = JSON.stringify(sense.suggestions.slice(offset, offset + limit));
-    return reply.type("application/json").send(serializeSuggestions(sense.id, recordsJson));
+    reply.type("application/json");
+    return serializeSuggestions(sense.id, recordsJson);
   });
 };

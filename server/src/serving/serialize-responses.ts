@@ -30,11 +30,12 @@ export function serializeSuggestions(senseId: string, recordsJson: string): stri
 
 function serializeSense(sense: SerializedSense, normalizedQuery: string): string {
   const { id, pos, gloss, headword, total, suggestionsJson } = sense;
+  const isOwnSense = headword === normalizedQuery || normalizeQuery(headword) === normalizedQuery;
   const fields: Omit<Sense, "suggestions"> = {
     id,
     pos,
     gloss,
-    headword: normalizeQuery(headword) === normalizedQuery ? undefined : headword,
+    headword: isOwnSense ? undefined : headword,
     total,
   };
   const recordsJson =
