@@ -31,9 +31,9 @@ const ESTIMATED_ITEM_HEIGHT = 52;
 const ESTIMATED_BARS_HEIGHT = 106;
 // A change of sort or filter renders every mounted row, so few are mounted offscreen while the
 // controls are visible: above 50 points, the list also mounts the header's height in extra rows.
-// Further down, a fast scroll needs more of them.
+// Further down, a fast scroll needs more of them, and "Show more" renders each one.
 const MIN_DRAW_DISTANCE = ROW_HEIGHT;
-const MAX_DRAW_DISTANCE = 7 * ROW_HEIGHT;
+const MAX_DRAW_DISTANCE = 5 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
 const NO_SENSES: readonly Sense[] = [];
 
