@@ -8,7 +8,7 @@ import { withTimeout } from "./withTimeout";
 
 const MAX_SEND_ATTEMPTS = 5;
 export const MAX_SENT_REPORTS = 20;
-/** How long `submitReport` and `retryReport` wait for the backend before they answer "queued". */
+/** How long `submitReport` and `retryReport` wait for the backend before resolving to "queued". */
 export const OUTCOME_TIMEOUT_MS = 2000;
 const FIRST_RETRY_DELAY_MS = 15_000;
 const BACKOFF_FACTOR = 4;
@@ -18,7 +18,7 @@ export type ReportOutcome = "sent" | "queued" | "daily_limit" | "rejected" | "no
 export interface ReportActions {
   /** Stores the report before the first send, so that a restart cannot lose it. */
   submitReport(draft: ReportDraft): Promise<ReportOutcome>;
-  /** Queues a failed report again, under the same id and with a new budget of attempts. */
+  /** Queues a failed report again, under the same id and with `attemptCount` reset to 0. */
   retryReport(id: string): Promise<ReportOutcome>;
   removeReport(id: string): Promise<boolean>;
 }
@@ -84,33 +84,47 @@ export function createReportQueue(
     );
   }
 
+  function cancelRetry(id: string): void {
+    clearTimeout(retryTimers.get(id));
+    retryTimers.delete(id);
+  }
+
   function cancelRetries(): void {
-    retryTimers.forEach((timer) => clearTimeout(timer));
-    retryTimers.clear();
+    [...retryTimers.keys()].forEach(cancelRetry);
   }
 
   function scheduleRetry(id: string, attemptCount: number): void {
-    if (isStarted && isConnected) {
-      retryTimers.set(
-        id,
-        setTimeout(() => void sendReport(id), getRetryDelayMs(attemptCount))
-      );
+    if (!isStarted || !isConnected || retryTimers.has(id)) {
+      return;
     }
+    const timer = setTimeout(() => {
+      retryTimers.delete(id);
+      void sendReport(id);
+    }, getRetryDelayMs(attemptCount));
+    retryTimers.set(id, timer);
   }
 
   async function attemptDelivery(report: Report): Promise<ReportOutcome> {
-    isConnected = await network.getIsConnected();
+    // A send during the backoff delay is not counted, or app switches would exhaust the attempts.
+    const attemptCount = report.attemptCount + (retryTimers.has(report.id) ? 0 : 1);
+    if (!(await network.getIsConnected())) {
+      // Only `handleNetworkChange` sets this to true, because it detects a reconnect by the change.
+      isConnected = false;
+      return "queued";
+    }
     const installId = await getInstallId();
-    if (!isConnected || installId === null) {
+    if (installId === null) {
       return "queued";
     }
     const state = await api.sendReport(reportRequestSchema.parse(report), installId).then(
       (): DeliveryState => ({ status: "sent", attemptCount: report.attemptCount }),
-      (error: unknown) => getStateAfterFailure(error, report.attemptCount + 1)
+      (error: unknown) => getStateAfterFailure(error, attemptCount)
     );
     // If this write fails, the report stays queued and the next foreground resends the same id.
     const isWritten = await setDeliveryState(report.id, state);
-    if (isWritten && state.status === "queued") {
+    if (state.status !== "queued") {
+      cancelRetry(report.id);
+    } else if (isWritten) {
       scheduleRetry(report.id, state.attemptCount);
     }
     return getOutcome(state);
@@ -121,8 +135,6 @@ export function createReportQueue(
     if (report?.status !== "queued" || sendingIds.has(id)) {
       return "queued";
     }
-    clearTimeout(retryTimers.get(id));
-    retryTimers.delete(id);
     sendingIds.add(id);
     try {
       return await attemptDelivery(report);

@@ -35,7 +35,7 @@ export const savedTermSchema = z.object({
 
 export const reportSchema = reportRequestSchema.extend({
   status: z.enum(["queued", "sent", "failed"]),
-  /** Sends that failed since the report was filed or last retried by the user. */
+  /** Counted sends that failed since the report was filed or last retried by the user. */
   attemptCount: z.int().min(0),
   failureReason: z.enum(["daily_limit", "attempts_exhausted", "rejected"]).optional(),
 });
