@@ -14,7 +14,10 @@ export async function installSpeechRecorder(page: Page): Promise<void> {
     const speechSynthesis = {
       getVoices: () => [voice],
       cancel: () => {},
-      speak: ({ text }: { text: string }) => window.spokenTexts.push(text),
+      speak: ({ text, onstart }: { text: string; onstart: () => void }) => {
+        window.spokenTexts.push(text);
+        onstart();
+      },
     };
     Object.defineProperty(window, "speechSynthesis", { value: speechSynthesis });
     // The browser's own utterance accepts only a voice that the browser created.

@@ -27,21 +27,43 @@ test("storage removes only the listed keys", async () => {
 });
 
 describe("speech", () => {
+  const options = { voiceId: "english-voice", rate: 1 };
+
+  beforeEach(() => {
+    jest.mocked(Speech.speak).mockImplementation((_text, events) => events?.onStart?.());
+  });
+
   test("passes the bare language, the voice, the rate and its own audio session", async () => {
-    await speech.speak("avoid", { voiceId: "english-voice", rate: 1 });
-    expect(Speech.speak).toHaveBeenCalledWith("avoid", {
-      language: "en",
-      voice: "english-voice",
-      rate: 1,
-      useApplicationAudioSession: false,
-    });
+    await speech.speak("avoid", options);
+    expect(Speech.speak).toHaveBeenCalledWith(
+      "avoid",
+      expect.objectContaining({
+        language: "en",
+        voice: "english-voice",
+        rate: 1,
+        useApplicationAudioSession: false,
+      })
+    );
   });
 
   test("stops the current utterance before it speaks", async () => {
-    const pendingCall = speech.speak("avoid", { voiceId: "english-voice", rate: 1 });
+    const pendingCall = speech.speak("avoid", options);
     expect(Speech.stop).toHaveBeenCalled();
     expect(Speech.speak).not.toHaveBeenCalled();
     await pendingCall;
+  });
+
+  test("rejects when the engine reports a synthesis error", async () => {
+    const error = new Error("synthesis failed");
+    jest.mocked(Speech.speak).mockImplementation((_text, events) => events?.onError?.(error));
+    await expect(speech.speak("avoid", options)).rejects.toBe(error);
+  });
+
+  test("resolves an utterance that the next one interrupts before it starts", async () => {
+    jest.mocked(Speech.speak).mockImplementationOnce(() => {});
+    const interruptedCall = speech.speak("avoid", options);
+    await speech.speak("evade", options);
+    await expect(interruptedCall).resolves.toBeUndefined();
   });
 });
 

@@ -1,5 +1,5 @@
 import { FakeSpeech } from "./fakes/fakeDevice";
-import { pronounceTerm, selectEnglishVoice, VOICE_LIST_TIMEOUT_MS } from "./pronunciation";
+import { pronounceTerm, selectEnglishVoice, SPEECH_TIMEOUT_MS } from "./pronunciation";
 
 describe("selectEnglishVoice", () => {
   test("skips the iOS novelty voices", () => {
@@ -55,12 +55,21 @@ describe("pronounceTerm", () => {
     expect(await pronounceTerm(speech, "avoid", 1)).toBe("unavailable");
   });
 
-  test("is unavailable if the speech engine never starts", async () => {
-    jest.useFakeTimers();
+  test("is unavailable if the utterance fails", async () => {
     const speech = new FakeSpeech();
-    jest.spyOn(speech, "getVoices").mockReturnValue(new Promise(() => {}));
-    const outcome = pronounceTerm(speech, "avoid", 1);
-    await jest.advanceTimersByTimeAsync(VOICE_LIST_TIMEOUT_MS);
-    expect(await outcome).toBe("unavailable");
+    jest.spyOn(speech, "speak").mockRejectedValue(new Error("synthesis failed"));
+    expect(await pronounceTerm(speech, "avoid", 1)).toBe("unavailable");
   });
+
+  test.each(["getVoices", "speak"] as const)(
+    "is unavailable if %s never settles",
+    async (method) => {
+      jest.useFakeTimers();
+      const speech = new FakeSpeech();
+      jest.spyOn(speech, method).mockReturnValue(new Promise<never>(() => {}));
+      const outcome = pronounceTerm(speech, "avoid", 1);
+      await jest.advanceTimersByTimeAsync(SPEECH_TIMEOUT_MS);
+      expect(await outcome).toBe("unavailable");
+    }
+  );
 });

@@ -1,8 +1,8 @@
 import type { SpeechService, Voice } from "./types";
 import { withTimeout } from "./withTimeout";
 
-/** Android answers only once its speech engine has started, which a broken engine never does. */
-export const VOICE_LIST_TIMEOUT_MS = 5000;
+/** A broken speech engine neither lists its voices nor starts an utterance, and emits no error. */
+export const SPEECH_TIMEOUT_MS = 5000;
 
 const ENGLISH_LANGUAGE = /^eng?(?:[-_]|$)/i;
 const AMERICAN_ENGLISH_LANGUAGE = /^en[-_]US/i;
@@ -33,13 +33,13 @@ export async function pronounceTerm(
   try {
     // The list is read on every call: voices can be installed or removed while the app runs, and
     // iOS throws on the id of a removed voice.
-    const voices = await withTimeout(speech.getVoices(), VOICE_LIST_TIMEOUT_MS, []);
+    const voices = await withTimeout(speech.getVoices(), SPEECH_TIMEOUT_MS, []);
     const voice = selectEnglishVoice(voices);
     if (voice === undefined) {
       return "unavailable";
     }
-    await speech.speak(term, { voiceId: voice.id, rate });
-    return "spoken";
+    const outcome = speech.speak(term, { voiceId: voice.id, rate }).then(() => "spoken" as const);
+    return await withTimeout<PronunciationOutcome>(outcome, SPEECH_TIMEOUT_MS, "unavailable");
   } catch {
     return "unavailable";
   }

@@ -11,7 +11,10 @@ export interface Voice {
 
 export interface SpeechService {
   getVoices(): Promise<Voice[]>;
-  /** Interrupts the current utterance and speaks `text` in English. Resolves once submitted. */
+  /**
+   * Interrupts the current utterance and speaks `text` in English. Resolves once the utterance
+   * starts or is interrupted. A synthesis failure rejects on Android and never settles on iOS.
+   */
   speak(text: string, options: { voiceId: string; rate: number }): Promise<void>;
 }
 
@@ -40,7 +43,7 @@ export interface ConfirmRequest {
 }
 
 export interface DialogService {
-  /** Asks before a destructive action. Resolves to false if the dialog is dismissed. */
+  /** Requests confirmation of a destructive action. Resolves to false if the dialog is dismissed. */
   confirm(request: ConfirmRequest): Promise<boolean>;
 }
 
