@@ -74,6 +74,13 @@ describe("a full store", () => {
     expect(services.storage.items).toEqual(itemsBefore);
   });
 
+  test("evicts at most 100 lookups for a write that keeps failing", async () => {
+    await cacheLookups(buildTerms(150));
+    services.storage.failWrites = true;
+    await saveTerm("eschew");
+    expect(await data.lookupCache.getKeys()).toHaveLength(50);
+  });
+
   test("fails a save when nothing is left to evict", async () => {
     services.storage.capacity = 0;
     expect(await saveTerm("eschew")).toEqual({ status: "failed" });

@@ -12,9 +12,13 @@ export interface KeyValueStorage {
  */
 export const MAX_VALUE_LENGTH = 690_000;
 
+/** Limits what a write that fails for another reason than a full store removes from the caches. */
+const MAX_EVICTION_COUNT = 4;
+
 /**
- * Writes `value`, and after each failure calls `evictEntries` and tries again until that returns
- * false. Any failure counts as a full store, since the platforms share no error code for one.
+ * Writes `value`, and after each failure calls `evictEntries` and tries again, until that returns
+ * false or has run `MAX_EVICTION_COUNT` times. Any failure counts as a full store, since the
+ * platforms share no error code for one.
  */
 export async function setItemWithEviction(
   storage: KeyValueStorage,
@@ -25,11 +29,11 @@ export async function setItemWithEviction(
   if (value.length > MAX_VALUE_LENGTH) {
     throw new Error(`Value of "${key}" has length ${value.length}, above ${MAX_VALUE_LENGTH}`);
   }
-  while (true) {
+  for (let evictionCount = 0; ; evictionCount += 1) {
     try {
       return await storage.setItem(key, value);
     } catch (error) {
-      if (!(await evictEntries())) {
+      if (evictionCount === MAX_EVICTION_COUNT || !(await evictEntries())) {
         throw error;
       }
     }
