@@ -2,6 +2,7 @@ import { buildLookupResult, buildSense } from "../services/fakes/builders";
 import { createFakeServices, type FakeServices } from "../services/fakes/createFakeServices";
 import { createDeviceData } from "../storage/deviceData";
 import { advanceTime, renderDataHook } from "../testing/renderDataHook";
+import { storeHistory, storeSavedTerms } from "../testing/storedData";
 import { useAutocomplete } from "./useAutocomplete";
 
 let services: FakeServices;
@@ -73,13 +74,32 @@ test.each(["", "show"])("drops the list at once when the input becomes %j", asyn
   expect(result.current).toEqual([]);
 });
 
-test("completes from the cached lookups when offline", async () => {
-  const { lookupCache } = createDeviceData(services.storage);
-  for (const term of ["avoid", "show"]) {
-    await lookupCache.set(term, buildLookupResult(term, [buildSense({ terms: ["evade"] })]));
-  }
-  services.network.setConnected(false);
-  const { result, typeAndPause } = await renderAutocomplete();
-  await typeAndPause("av");
-  expect(result.current).toEqual(["avoid"]);
+describe("offline", () => {
+  beforeEach(async () => {
+    const { lookupCache } = createDeviceData(services.storage);
+    for (const term of ["avoid", "show"]) {
+      await lookupCache.set(term, buildLookupResult(term, [buildSense({ terms: ["evade"] })]));
+    }
+    services.network.setConnected(false);
+  });
+
+  test("completes from the cached lookups in the history", async () => {
+    storeHistory(services, ["Avoid", "avert", "show"]);
+    const { result, typeAndPause } = await renderAutocomplete();
+    await typeAndPause("av");
+    expect(result.current).toEqual(["avoid"]);
+  });
+
+  test("completes from the cached lookups of saved terms", async () => {
+    storeSavedTerms(services, ["avoid"]);
+    const { result, typeAndPause } = await renderAutocomplete();
+    await typeAndPause("av");
+    expect(result.current).toEqual(["avoid"]);
+  });
+
+  test("omits a cached lookup that is neither in the history nor saved", async () => {
+    const { result, typeAndPause } = await renderAutocomplete();
+    await typeAndPause("av");
+    expect(result.current).toEqual([]);
+  });
 });

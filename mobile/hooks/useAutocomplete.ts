@@ -2,6 +2,8 @@ import { COMPLETION_LIMIT, getQueryError, normalizeQuery } from "@akin/contract"
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { useDeviceData } from "../contexts/DeviceDataContext";
+import { useHistory } from "../contexts/HistoryContext";
+import { useSavedTerms } from "../contexts/SavedTermsContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useDebouncedValue } from "./useDebouncedValue";
 
@@ -17,12 +19,18 @@ function canComplete(prefix: string): boolean {
 export function useAutocomplete(input: string): string[] {
   const { api } = useServices();
   const { lookupCache } = useDeviceData();
+  const { entries } = useHistory();
+  const { isSaved } = useSavedTerms();
   const typedPrefix = normalizeQuery(input);
   const prefix = useDebouncedValue(typedPrefix, AUTOCOMPLETE_DEBOUNCE_MS);
 
+  // "Clear history" leaves the cache intact, so a term must also be in the history or saved.
   async function getCachedCompletions(): Promise<string[]> {
+    const historyTerms = new Set(entries.map((entry) => normalizeQuery(entry.text)));
     const cachedTerms = await lookupCache.getKeys();
-    return cachedTerms.filter((term) => term.startsWith(prefix)).slice(0, COMPLETION_LIMIT);
+    return cachedTerms
+      .filter((term) => term.startsWith(prefix) && (historyTerms.has(term) || isSaved(term)))
+      .slice(0, COMPLETION_LIMIT);
   }
 
   // Each prefix has its own query, so a late reply cannot replace that of a newer prefix.
