@@ -4,14 +4,19 @@ import type { ScrollPosition } from "../utils/scrollPosition";
 import type { ListOptions } from "../utils/suggestionSections";
 import { useRequiredContext } from "./useRequiredContext";
 
+/** What every form has. A form can add fields. */
+export interface DraftValues {
+  text: string;
+}
+
 /** In-memory state that outlives the screen that wrote it. Writing it causes no render. */
 interface ScreenState {
   /** By navigation entry id, for Forward. */
   listOptions: Map<string, ListOptions>;
   /** By navigation entry id, for Forward. */
   scrollPositions: Map<string, ScrollPosition>;
-  /** Unsubmitted text by form key, for a sheet that the user swiped away. */
-  drafts: Map<string, string>;
+  /** Unsubmitted values by form key, for a sheet that the user swiped away. */
+  drafts: Map<string, DraftValues>;
 }
 
 const ScreenStateContext = createContext<ScreenState | null>(null);

@@ -1,37 +1,42 @@
 import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 
-import { useScreenState } from "../contexts/ScreenStateContext";
+import { type DraftValues, useScreenState } from "../contexts/ScreenStateContext";
 import { useServices } from "../contexts/ServicesContext";
 
-export interface Draft {
-  text: string;
-  changeText: (text: string) => void;
+interface Draft<Values> {
+  values: Values;
+  changeValues: (changes: Partial<Values>) => void;
   /** Drops the draft and closes the sheet, after a successful submit. */
   closeSheet: () => void;
-  /** Closes the sheet, and asks first if the text was edited. */
+  /** Closes the sheet, after a confirmation if the text was edited. */
   requestClose: () => Promise<void>;
 }
 
-interface DraftOptions {
+interface DraftOptions<Values> {
   key: string;
-  initialText: string;
+  initialValues: Values;
   discardTitle: string;
 }
 
 /**
- * The text of a form in a sheet. Android cannot prevent the swipe that dismisses a sheet, so the text
- * is kept under `key` and returns when the same form reopens.
+ * The values of a form in a sheet. Android cannot prevent the swipe that dismisses a sheet, so they
+ * are kept under `key` and return when the same form reopens.
  */
-export function useDraft({ key, initialText, discardTitle }: DraftOptions): Draft {
+export function useDraft<Values extends DraftValues>({
+  key,
+  initialValues,
+  discardTitle,
+}: DraftOptions<Values>): Draft<Values> {
   const { drafts } = useScreenState();
   const { dialogs } = useServices();
   const navigation = useNavigation();
-  const [text, setText] = useState(() => drafts.get(key) ?? initialText);
+  const [values, setValues] = useState<Values>(() => ({ ...initialValues, ...drafts.get(key) }));
 
-  function changeText(nextText: string): void {
-    drafts.set(key, nextText);
-    setText(nextText);
+  function changeValues(changes: Partial<Values>): void {
+    const nextValues = { ...values, ...changes };
+    drafts.set(key, nextValues);
+    setValues(nextValues);
   }
 
   function closeSheet(): void {
@@ -44,7 +49,7 @@ export function useDraft({ key, initialText, discardTitle }: DraftOptions): Draf
 
   async function requestClose(): Promise<void> {
     const canDiscard =
-      text.trim() === initialText ||
+      values.text.trim() === initialValues.text ||
       (await dialogs.confirm({
         title: discardTitle,
         message: "What you typed will be lost.",
@@ -56,5 +61,5 @@ export function useDraft({ key, initialText, discardTitle }: DraftOptions): Draf
     }
   }
 
-  return { text, changeText, closeSheet, requestClose };
+  return { values, changeValues, closeSheet, requestClose };
 }

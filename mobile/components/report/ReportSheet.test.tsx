@@ -98,7 +98,7 @@ test("Close needs no confirmation without a comment", async () => {
 test("Close keeps the comment if the user declines to discard it", async () => {
   const { dialogs } = await renderReportSheet();
   await typeText("Comment", "Too formal");
-  dialogs.answer = false;
+  dialogs.confirmResult = false;
 
   await press("Close");
 
@@ -113,6 +113,16 @@ test("the comment returns after the sheet was swiped away", async () => {
   await openReportSheet();
 
   expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Too formal");
+});
+
+test("the reason returns after the sheet was swiped away", async () => {
+  await renderReportSheet();
+  await press("Offensive", "radio");
+  await goBack();
+
+  await openReportSheet();
+
+  expect(screen.getByRole("radio", { name: "Offensive" })).toBeChecked();
 });
 
 test("the keyboard height is subtracted from the maximum height of the sheet", async () => {

@@ -19,17 +19,16 @@ import { ReportSubject } from "./ReportSubject";
 export function ReportSheet({ query, senseId, suggestion }: ReportParams): ReactElement {
   const { submitReport } = useReports();
   const showToast = useShowToast();
-  const [reason, setReason] = useState<ReportReason>("wrong_meaning");
   const [status, setStatus] = useState<"editing" | "sending" | "failed">("editing");
-  const draft = useDraft({
+  const draft = useDraft<{ text: string; reason: ReportReason }>({
     key: `report:${senseId}:${suggestion}`,
-    initialText: "",
+    initialValues: { text: "", reason: "wrong_meaning" },
     discardTitle: "Discard this report?",
   });
 
   async function sendReport(): Promise<void> {
     setStatus("sending");
-    const comment = draft.text.trim();
+    const { reason, text: comment } = draft.values;
     const outcome = await submitReport({ query, senseId, suggestion, reason, comment });
     if (outcome === "not_stored") {
       setStatus("failed");
@@ -47,16 +46,16 @@ export function ReportSheet({ query, senseId, suggestion }: ReportParams): React
         <RadioList
           label="Reason"
           optionLabels={REPORT_REASON_LABELS}
-          value={reason}
-          onChange={setReason}
+          value={draft.values.reason}
+          onChange={(reason) => draft.changeValues({ reason })}
         />
       </Section>
       <TextArea
         label="Comment"
         placeholder="Add a comment (optional)"
         maxLength={MAX_COMMENT_LENGTH}
-        value={draft.text}
-        onChangeText={draft.changeText}
+        value={draft.values.text}
+        onChangeText={(text) => draft.changeValues({ text })}
       />
       {status === "failed" && <FieldError message={REPORT_TOASTS.not_stored.message} />}
       <PrimaryButton label="Send" isBusy={status === "sending"} onPress={sendReport} />

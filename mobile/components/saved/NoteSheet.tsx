@@ -14,12 +14,12 @@ export function NoteSheet({ savedTerm }: { savedTerm: SavedTerm }): ReactElement
   const [hasFailed, setHasFailed] = useState(false);
   const draft = useDraft({
     key: `note:${savedTerm.id}`,
-    initialText: savedTerm.note,
+    initialValues: { text: savedTerm.note },
     discardTitle: "Discard your changes?",
   });
 
   async function saveNote(): Promise<void> {
-    if (await updateNote(savedTerm.id, draft.text.trim())) {
+    if (await updateNote(savedTerm.id, draft.values.text.trim())) {
       draft.closeSheet();
     } else {
       setHasFailed(true);
@@ -34,8 +34,8 @@ export function NoteSheet({ savedTerm }: { savedTerm: SavedTerm }): ReactElement
         placeholder="Add a note, such as where you want to use it"
         autoFocus
         maxLength={MAX_NOTE_LENGTH}
-        value={draft.text}
-        onChangeText={draft.changeText}
+        value={draft.values.text}
+        onChangeText={(text) => draft.changeValues({ text })}
       />
       {hasFailed && <FieldError message="Couldn't save the note. Try again." />}
       <PrimaryButton label="Save note" onPress={saveNote} />

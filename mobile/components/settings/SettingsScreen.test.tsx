@@ -80,7 +80,7 @@ describe.each([
 
   test("keeps the data if the user cancels", async () => {
     const { dialogs, storage } = await renderSettings((services) => storeTerms(services, ["shun"]));
-    dialogs.answer = false;
+    dialogs.confirmResult = false;
 
     await press(label);
 
