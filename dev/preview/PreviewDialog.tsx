@@ -18,7 +18,7 @@ export const previewDialogs: DialogService = {
     new Promise((resolve) => (showDialog ? showDialog({ ...request, resolve }) : resolve(false))),
 };
 
-/** Replaces `Alert`, which does nothing in a browser. Shows what `previewDialogs` asks. */
+/** Replaces `Alert`, which does nothing in a browser. Shows the requests of `previewDialogs`. */
 export function PreviewDialog(): ReactElement | null {
   const [dialog, setDialog] = useState<PendingDialog | null>(null);
 

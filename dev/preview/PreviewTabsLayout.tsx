@@ -17,12 +17,12 @@ const TABS: readonly { name: string; label: string; icon: IconName }[] = [
   { name: "settings", label: "Settings", icon: "settings" },
 ];
 
-interface TabBarProps {
+interface PreviewTabBarProps {
   activeName: string;
   onSelect: (name: string) => void;
 }
 
-function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
+function PreviewTabBar({ activeName, onSelect }: PreviewTabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.bar}>
@@ -57,7 +57,7 @@ export function PreviewTabsLayout(): ReactElement {
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
-          <TabBar
+          <PreviewTabBar
             activeName={state.routes[state.index].name}
             onSelect={(name) => navigation.navigate(name)}
           />

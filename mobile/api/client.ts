@@ -19,7 +19,7 @@ import type { z } from "zod";
 
 import { ApiError, isApiError, type ApiErrorKind } from "./apiError";
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 /** Every method rejects with an `ApiError`. */
 export interface ApiClient {
@@ -30,11 +30,6 @@ export interface ApiClient {
   getTranslation(term: string, targetLang: LanguageCode): Promise<Translation | null>;
   getExamples(term: string): Promise<Example[]>;
   sendReport(report: ReportRequest, installId: string): Promise<void>;
-}
-
-interface ApiClientOptions {
-  baseUrl: string;
-  timeoutMs?: number;
 }
 
 function getErrorKind(error: unknown): ApiErrorKind {
@@ -52,16 +47,13 @@ function getErrorKind(error: unknown): ApiErrorKind {
   return response.status >= 400 && response.status < 500 && !isTransient ? "rejected" : "server";
 }
 
-export function createApiClient({
-  baseUrl,
-  timeoutMs = REQUEST_TIMEOUT_MS,
-}: ApiClientOptions): ApiClient {
+export function createApiClient({ baseUrl }: { baseUrl: string }): ApiClient {
   const http = axios.create({ baseURL: baseUrl });
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     // On Android, axios's own `timeout` surfaces as ERR_NETWORK, which would read as offline.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       return await http.request<unknown>({ ...config, signal: controller.signal });
     } catch (error) {
@@ -114,7 +106,7 @@ export function createApiClient({
         data: report,
         headers: { [INSTALL_ID_HEADER]: installId },
       });
-      // A captive portal answers any request with 200.
+      // A captive portal responds to any request with 200.
       if (status !== 201) {
         throw new ApiError("server", `Response from /reports has status ${status}, expected 201`);
       }

@@ -8,8 +8,6 @@ import { useDeviceData } from "./DeviceDataContext";
 import { useServices } from "./ServicesContext";
 import { useRequiredContext } from "./useRequiredContext";
 
-export type { ReportOutcome } from "../services/reportQueue";
-
 interface ReportsContextValue extends ReportActions {
   /** Newest first. */
   reports: Report[];

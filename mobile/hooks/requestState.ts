@@ -1,6 +1,6 @@
 import { isApiError } from "../api/apiError";
 
-/** offline: the backend was unreachable. unavailable: it timed out or answered with an error. */
+/** offline: the backend was unreachable. unavailable: it timed out or responded with an error. */
 export type RequestErrorKind = "offline" | "unavailable";
 
 export type RequestState<Data> = { retry(): void } & (

@@ -37,7 +37,7 @@ describe("fetchLookup", () => {
     });
   });
 
-  test("answers a network error from the cache, by normalized query", async () => {
+  test("falls back to the cache on a network error, by normalized query", async () => {
     const onlineResult = await fetchLookup(sources, "avoid");
     api.setFailure("network");
     expect(await fetchLookup(sources, " AVOID ")).toEqual({ ...onlineResult, source: "cache" });

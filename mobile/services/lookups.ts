@@ -17,7 +17,7 @@ export function isLookupComplete(result: LookupResult): boolean {
   return result.senses.every(isFullyLoaded);
 }
 
-/** Asks the backend first, so that corrections arrive. The cache answers only a network error. */
+/** Requests the backend first, so that corrections arrive. Reads the cache on a network error. */
 export async function fetchLookup(
   { api, lookupCache }: LookupSources,
   text: string

@@ -8,7 +8,7 @@ import { Touchable } from "../button/Touchable";
 import { Icon, type IconName } from "../icon/Icon";
 import { AppText } from "../text/AppText";
 
-interface TileProps {
+interface ActionTileProps {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
@@ -16,7 +16,13 @@ interface TileProps {
   onPress: () => void;
 }
 
-function Tile({ icon, label, accessibilityLabel, isActive, onPress }: TileProps): ReactElement {
+function ActionTile({
+  icon,
+  label,
+  accessibilityLabel,
+  isActive,
+  onPress,
+}: ActionTileProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -35,9 +41,9 @@ export function TermActionTiles({ term }: { term: string }): ReactElement {
   const { isSaved, saveLabel, copyTerm, pronounceTerm, toggleSaved } = useTermActions(term);
   return (
     <View style={styles.tiles}>
-      <Tile icon="copy" label="Copy" onPress={copyTerm} />
-      <Tile icon="speaker" label="Pronounce" onPress={pronounceTerm} />
-      <Tile
+      <ActionTile icon="copy" label="Copy" onPress={copyTerm} />
+      <ActionTile icon="speaker" label="Pronounce" onPress={pronounceTerm} />
+      <ActionTile
         icon="bookmark"
         label={isSaved ? "Saved" : "Save"}
         accessibilityLabel={saveLabel}

@@ -17,7 +17,7 @@ describe("meanings", () => {
     expect(screen.getByLabelText("noun: a public performance")).toBeOnTheScreen();
   });
 
-  test("shows three senses until the user asks for all", async () => {
+  test("shows three senses until Show all is pressed", async () => {
     const services = createSampleServices();
     const senses = ["a", "b", "c", "d", "e"].map((id) => buildSense({ id, terms: ["snap"] }));
     services.api.addLookup("break", senses);
