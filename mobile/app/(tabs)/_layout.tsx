@@ -14,6 +14,9 @@ export default function TabsLayout(): ReactElement {
   return (
     <NativeTabs
       backgroundColor={colors.surfaceContainer}
+      // Up to iOS 18 the bar is otherwise transparent over rows, because UIKit tracks a scroll view
+      // only if it is the screen's first descendant.
+      disableTransparentOnScrollEdge
       indicatorColor={colors.primaryContainer}
       rippleColor={colors.primaryContainer}
       iconColor={{ default: colors.onSurfaceVariant, selected: colors.primary }}

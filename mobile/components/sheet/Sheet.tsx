@@ -32,30 +32,35 @@ export function Sheet({ children }: PropsWithChildren): ReactElement {
     }
   }
 
+  // On iOS, react-native-screens stretches a scroll view that is the sheet's child or first descendant
+  // to the whole sheet, including the part behind the keyboard. The container and grabber prevent it.
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      testID="sheet"
-      nestedScrollEnabled
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealFormEnd}
-      style={[styles.sheet, { maxHeight }]}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
+    <View testID="sheet" collapsable={false} style={[styles.sheet, { maxHeight }]}>
       <View style={styles.grabber} />
-      {children}
-    </ScrollView>
+      <ScrollView
+        ref={scrollViewRef}
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={revealFormEnd}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    sheet: { flexGrow: 0, backgroundColor: colors.surface },
-    content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, gap: CARD_GAP },
+    sheet: { backgroundColor: colors.surface },
+    scrollView: { flexGrow: 0 },
+    content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: CARD_GAP },
     // Android has no native grabber.
     grabber: {
       alignSelf: "center",
+      marginVertical: 8,
       width: 36,
       height: 5,
       borderRadius: PILL_RADIUS,
