@@ -14,10 +14,14 @@ interface Source {
   definition?: string;
 }
 
+function findFirstSynset(member: string, pos: WordClass) {
+  return wordNet.sensesByLemma.get(member)!.find(({ synset }) => synset.pos === pos)!.synset;
+}
+
 /** Returns the example that `headword` gets if `sentence` is the only one in WordNet. */
 function findExample(headword: string, sentence: string, source: Source = {}) {
   const { member = "yesterday", pos = "noun", definition = "a test sense" } = source;
-  const { synset } = wordNet.sensesByLemma.get(member)!.find((sense) => sense.synset.pos === pos)!;
+  const synset = findFirstSynset(member, pos);
   const records = buildExamples({
     wordNet: {
       ...wordNet,
@@ -25,7 +29,6 @@ function findExample(headword: string, sentence: string, source: Source = {}) {
     },
     readingsByForm,
     headwords: [headword],
-    getSenseId: (term) => `sense-of-${term}`,
     isOffensive: (term) => term === "scoundrel",
   });
   return records.at(0)?.examples[0];
@@ -101,15 +104,16 @@ describe("phrases", () => {
   });
 });
 
-describe("senseId", () => {
+describe("synsetId", () => {
   const source: Source = { member: "avoid", pos: "verb" };
 
   test("is set for the illustrated term", () => {
-    expect(findExample("avoid", "she avoids crowds", source)?.senseId).toBe("sense-of-avoid");
+    const { id } = findFirstSynset("avoid", "verb");
+    expect(findExample("avoid", "she avoids crowds", source)?.synsetId).toBe(id);
   });
 
   test("is null for another word of the sentence", () => {
-    expect(findExample("crowd", "she avoids the crowd", source)?.senseId).toBeNull();
+    expect(findExample("crowd", "she avoids the crowd", source)?.synsetId).toBeNull();
   });
 });
 

@@ -1,5 +1,3 @@
-import type { ExampleRecord } from "@akin/contract/index-files";
-
 import type { Reading } from "../lexicon/lemmatizer";
 import { findSynsetUsage } from "../lexicon/synset-usage";
 import type { Synset, WordNet } from "../lexicon/wordnet";
@@ -20,9 +18,17 @@ export interface ExampleSources {
   readingsByForm: Map<string, Reading[]>;
   /** Lowercase words and phrases. */
   headwords: string[];
-  /** Returns the id of the sense of `headword` that covers the synset, or null if none does. */
-  getSenseId(headword: string, synsetId: number): string | null;
   isOffensive(term: string): boolean;
+}
+
+export interface SynsetExample extends Pick<ExampleCandidate, "sentence" | "highlight"> {
+  /** The headword's synset in `sentence`, or null if the sentence illustrates another term. */
+  synsetId: number | null;
+}
+
+export interface HeadwordExamples {
+  headword: string;
+  examples: SynsetExample[];
 }
 
 interface Sentence {
@@ -74,18 +80,18 @@ function hasContext({ firstIndex, lastIndex }: Occurrence, tokens: AnalyzedToken
 function createCandidate(
   sentence: Sentence,
   occurrence: Occurrence,
-  sources: ExampleSources
+  wordNet: WordNet
 ): ExampleCandidate {
   const { text, synset, isComplete, tokens } = sentence;
   const { term, firstIndex, lastIndex, isIllustrated } = occurrence;
   const sense = isIllustrated
-    ? sources.wordNet.sensesByLemma.get(term)?.find((wordSense) => wordSense.synset === synset)
+    ? wordNet.sensesByLemma.get(term)?.find((wordSense) => wordSense.synset === synset)
     : undefined;
   return {
     sentence: text,
     highlight: { start: tokens[firstIndex].start, end: tokens[lastIndex].end },
-    senseId: isIllustrated ? sources.getSenseId(term, synset.id) : null,
     synsetId: synset.id,
+    isIllustrated,
     tagCount: sense?.tagCount ?? null,
     isComplete,
     wordCount: tokens.length,
@@ -93,7 +99,7 @@ function createCandidate(
 }
 
 /** Returns a record for each headword that occurs, in any inflection, in WordNet's examples. */
-export function buildExamples(sources: ExampleSources): ExampleRecord[] {
+export function buildExamples(sources: ExampleSources): HeadwordExamples[] {
   const filter = readContentFilter();
   const headwords = new Set(sources.headwords);
   const candidatesByHeadword = new Map<string, ExampleCandidate[]>();
@@ -106,16 +112,19 @@ export function buildExamples(sources: ExampleSources): ExampleRecord[] {
         hasContext(occurrence, sentence.tokens) &&
         (!isSensitive || filter.hasSensitiveTopic(term))
       ) {
-        appendToList(candidatesByHeadword, term, createCandidate(sentence, occurrence, sources));
+        const candidate = createCandidate(sentence, occurrence, sources.wordNet);
+        appendToList(candidatesByHeadword, term, candidate);
       }
     }
   }
   return Array.from(candidatesByHeadword, ([headword, candidates]) => ({
     headword,
-    examples: selectExamples(candidates).map(({ sentence, senseId, highlight }) => ({
-      sentence,
-      senseId,
-      highlight,
-    })),
+    examples: selectExamples(candidates).map(
+      ({ sentence, highlight, synsetId, isIllustrated }) => ({
+        sentence,
+        highlight,
+        synsetId: isIllustrated ? synsetId : null,
+      })
+    ),
   }));
 }

@@ -5,8 +5,10 @@ import { findMaximum } from "../utils/collections";
 export interface ExampleCandidate {
   sentence: string;
   highlight: { start: number; end: number };
-  senseId: string | null;
+  /** The synset that lists the sentence. */
   synsetId: number;
+  /** True if the sentence illustrates the headword, whose sense is then that of `synsetId`. */
+  isIllustrated: boolean;
   /** The tag count of the illustrated sense, or null if the sentence illustrates another term. */
   tagCount: number | null;
   isComplete: boolean;
@@ -32,11 +34,13 @@ function computeRepetitionPenalty(
   candidate: ExampleCandidate,
   selected: ExampleCandidate[]
 ): number {
-  const senseCount = selected.filter(
-    ({ senseId }) => senseId !== null && senseId === candidate.senseId
-  ).length;
-  const synsetCount = selected.filter(({ synsetId }) => synsetId === candidate.synsetId).length;
-  return senseCount * REPEATED_SENSE_PENALTY + synsetCount * REPEATED_SYNSET_PENALTY;
+  const sameSynsetExamples = selected.filter(({ synsetId }) => synsetId === candidate.synsetId);
+  const sameSenseCount = candidate.isIllustrated
+    ? sameSynsetExamples.filter(({ isIllustrated }) => isIllustrated).length
+    : 0;
+  return (
+    sameSenseCount * REPEATED_SENSE_PENALTY + sameSynsetExamples.length * REPEATED_SYNSET_PENALTY
+  );
 }
 
 /**

@@ -6,15 +6,20 @@ import { resolveExampleSenses } from "./term-details";
 
 const group = buildGroup("avoid", ["shun"], { synsetIds: [7] });
 
-function resolve(senseId) {
-  const records = [{ headword: "avoid", examples: [{ senseId }] }];
+function resolveSenseId(synsetId: number | null) {
+  const example = { sentence: "Avoid it.", highlight: { start: 0, end: 5 }, synsetId };
+  const records = [{ headword: "avoid", examples: [example] }];
   return resolveExampleSenses(records, new Map([["avoid", [group]]]))[0].examples[0].senseId;
 }
 
 test("an example gets the id of the group that covers its synset", () => {
-  expect(resolve("7")).toBe(getSenseId(group));
+  expect(resolveSenseId(7)).toBe(getSenseId(group));
 });
 
 test("an example whose synset has no group has no sense id", () => {
-  expect(resolve("8")).toBeNull();
+  expect(resolveSenseId(8)).toBeNull();
+});
+
+test("an example without a synset has no sense id", () => {
+  expect(resolveSenseId(null)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import type { ExampleRecord, TranslationRecord } from "@akin/contract/index-files";
 
-import { buildExamples } from "../examples/build-examples";
+import { buildExamples, type HeadwordExamples } from "../examples/build-examples";
 import { buildReadingsByForm } from "../lexicon/lemmatizer";
 import { readOffensiveTerms } from "../lexicon/offensive-terms";
 import { readWordNet } from "../lexicon/wordnet";
@@ -10,11 +10,10 @@ import { buildTranslations } from "../translations/build-translations";
 
 export interface TermDetails {
   translations: TranslationRecord[];
-  /** The groups do not exist yet, so `senseId` holds the id of a WordNet synset. */
-  examples: ExampleRecord[];
+  examples: HeadwordExamples[];
 }
 
-/** Builds what needs no ranking, so that a second thread can do it while the first links terms. */
+/** Builds the translations and examples. They need no ranking, so a worker thread can run this. */
 export function buildTermDetails(headwords: string[]): TermDetails {
   const wordNet = readWordNet();
   const offensiveTerms = readOffensiveTerms();
@@ -22,7 +21,6 @@ export function buildTermDetails(headwords: string[]): TermDetails {
     wordNet,
     readingsByForm: buildReadingsByForm(wordNet),
     headwords,
-    getSenseId: (_, synsetId) => String(synsetId),
     isOffensive: (term) => offensiveTerms.isOffensive(term),
   });
   return { translations: buildTranslations(headwords), examples };
@@ -30,16 +28,16 @@ export function buildTermDetails(headwords: string[]): TermDetails {
 
 /** Replaces the synset id of each example with the id of the group that covers it, or with null. */
 export function resolveExampleSenses(
-  records: ExampleRecord[],
+  records: HeadwordExamples[],
   groups: SenseGroups
 ): ExampleRecord[] {
   return records.map(({ headword, examples }) => ({
     headword,
-    examples: examples.map((example) => {
+    examples: examples.map(({ sentence, highlight, synsetId }) => {
       const group = groups
         .get(headword)
-        ?.find(({ synsetIds }) => synsetIds.some((id) => String(id) === example.senseId));
-      return { ...example, senseId: group ? getSenseId(group) : null };
+        ?.find(({ synsetIds }) => synsetId !== null && synsetIds.includes(synsetId));
+      return { sentence, senseId: group ? getSenseId(group) : null, highlight };
     }),
   }));
 }
