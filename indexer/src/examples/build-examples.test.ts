@@ -7,7 +7,7 @@ import { buildExamples } from "./build-examples";
 const wordNet = readWordNet();
 const readingsByForm = buildReadingsByForm(wordNet);
 
-interface Source {
+interface SynsetOptions {
   /** The term whose first synset of class `pos` receives the sentence. */
   member?: string;
   pos?: WordClass;
@@ -19,8 +19,8 @@ function findFirstSynset(member: string, pos: WordClass) {
 }
 
 /** Returns the example that `headword` gets if `sentence` is the only one in WordNet. */
-function findExample(headword: string, sentence: string, source: Source = {}) {
-  const { member = "yesterday", pos = "noun", definition = "a test sense" } = source;
+function findExample(headword: string, sentence: string, options: SynsetOptions = {}) {
+  const { member = "yesterday", pos = "noun", definition = "a test sense" } = options;
   const synset = findFirstSynset(member, pos);
   const records = buildExamples({
     wordNet: {
@@ -34,8 +34,12 @@ function findExample(headword: string, sentence: string, source: Source = {}) {
   return records.at(0)?.examples[0];
 }
 
-function findHighlight(headword: string, sentence: string, source?: Source): string | undefined {
-  const example = findExample(headword, sentence, source);
+function findHighlight(
+  headword: string,
+  sentence: string,
+  options?: SynsetOptions
+): string | undefined {
+  const example = findExample(headword, sentence, options);
   return example?.sentence.slice(example.highlight.start, example.highlight.end);
 }
 
@@ -64,12 +68,12 @@ describe("words", () => {
     expect(findExample(headword, sentence)).toBeUndefined();
   });
 
-  test("the illustrated synset settles an ambiguous form", () => {
-    const source: Source = { member: "found", pos: "verb" };
-    expect(findHighlight("found", "they found a college", source)).toBe("found");
+  test("the illustrated synset resolves an ambiguous form", () => {
+    const options: SynsetOptions = { member: "found", pos: "verb" };
+    expect(findHighlight("found", "they found a college", options)).toBe("found");
   });
 
-  test("the term alone is no example", () => {
+  test("excludes a sentence that consists of the term alone", () => {
     expect(findExample("closed shop", "a closed shop")).toBeUndefined();
   });
 });
@@ -85,8 +89,8 @@ describe("phrases", () => {
   });
 
   test("highlights an illustrated phrasal verb around its object", () => {
-    const source: Source = { member: "take in", pos: "verb" };
-    expect(findHighlight("take in", "she took the skirt in", source)).toBe("took the skirt in");
+    const options: SynsetOptions = { member: "take in", pos: "verb" };
+    expect(findHighlight("take in", "she took the skirt in", options)).toBe("took the skirt in");
   });
 
   test.each([
@@ -105,15 +109,15 @@ describe("phrases", () => {
 });
 
 describe("synsetId", () => {
-  const source: Source = { member: "avoid", pos: "verb" };
+  const options: SynsetOptions = { member: "avoid", pos: "verb" };
 
   test("is set for the illustrated term", () => {
     const { id } = findFirstSynset("avoid", "verb");
-    expect(findExample("avoid", "she avoids crowds", source)?.synsetId).toBe(id);
+    expect(findExample("avoid", "she avoids crowds", options)?.synsetId).toBe(id);
   });
 
   test("is null for another word of the sentence", () => {
-    expect(findExample("crowd", "she avoids the crowd", source)?.synsetId).toBeNull();
+    expect(findExample("crowd", "she avoids the crowd", options)?.synsetId).toBeNull();
   });
 });
 
@@ -137,7 +141,7 @@ describe("the final period", () => {
   });
 });
 
-describe("unfit sentences", () => {
+describe("excluded sentences", () => {
   test.each([
     ["an inflection of an offensive term", "those scoundrels sat in the kitchen"],
     ["a stereotype in ordinary words", "a woman's place is in the kitchen"],

@@ -2,14 +2,14 @@ import type { Reading } from "../lexicon/lemmatizer";
 import { findSynsetUsage } from "../lexicon/synset-usage";
 import type { Synset, WordNet } from "../lexicon/wordnet";
 import { appendToList } from "../utils/collections";
+import { DETERMINERS } from "./closed-class-words";
 import { readContentFilter, type ContentFilter } from "./content-filter";
 import { findOccurrences, type Occurrence } from "./occurrences";
 import { PhraseMatcher } from "./phrase-matcher";
 import { selectExamples, type ExampleCandidate } from "./select-examples";
 import { isCompleteSentence } from "./sentence-completeness";
-import { punctuateText, tidyText } from "./tidy-text";
 import { tokenizeSentence } from "./tokens";
-import { DETERMINERS } from "./word-classes";
+import { normalizeTypography, punctuateText } from "./typography";
 import { analyzeTokens, type AnalyzedToken } from "./word-readings";
 
 export interface ExampleSources {
@@ -51,13 +51,13 @@ function* generateSentences(sources: ExampleSources, filter: ContentFilter): Gen
   const { wordNet, readingsByForm, headwords, isOffensive } = sources;
   const synsets = wordNet.synsets.filter((synset) => isUsableSynset(synset, wordNet, filter));
   const members = synsets.flatMap((synset) => synset.members.map((member) => member.toLowerCase()));
-  // Phrases that are not headwords matter too: they can be offensive, or claim their words.
+  // Phrases that are not headwords are matched too: they can be offensive, or the illustrated term.
   const phraseMatcher = new PhraseMatcher(
     [...headwords, ...members].filter((term) => term.includes(" "))
   );
   for (const synset of synsets) {
     for (const example of synset.examples) {
-      const text = tidyText(example);
+      const text = normalizeTypography(example);
       if (text === null || filter.isExcludedSentence(text)) {
         continue;
       }

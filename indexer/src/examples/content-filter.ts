@@ -12,7 +12,7 @@ function compilePatterns(rows: string[][], scope: Scope): RegExp {
   return new RegExp(`\\b(?:${patterns.join("|")})\\b`);
 }
 
-/** The model-labelled patterns that keep offensive and demeaning sentences out of the examples. */
+/** The model-labelled patterns that exclude offensive and demeaning sentences from the examples. */
 export class ContentFilter {
   private readonly sentencePattern: RegExp;
   private readonly definitionPattern: RegExp;
@@ -24,7 +24,7 @@ export class ContentFilter {
     this.topicPattern = compilePatterns(rows, "topic");
   }
 
-  /** True if the examples of `synset` are unfit whatever their words, as euphemisms are. */
+  /** True if the definition of `synset` excludes all of its examples, euphemisms included. */
   isExcludedSynset(synset: Synset): boolean {
     return this.definitionPattern.test(synset.definition.toLowerCase());
   }

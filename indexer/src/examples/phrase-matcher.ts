@@ -1,7 +1,6 @@
 import { generalizePronouns } from "@akin/contract";
 
 import { isParticle } from "../lexicon/stop-words";
-import { ADVERBIAL_PARTICLES, OBJECT_PRONOUNS } from "./word-classes";
 import type { AnalyzedToken } from "./word-readings";
 
 /** The most words that an object between a verb and its particle may have. */
@@ -20,19 +19,12 @@ function getLemmas(token: AnalyzedToken, pos: "noun" | "verb"): string[] {
   return token.readings.filter((reading) => reading.pos === pos).map(({ lemma }) => lemma);
 }
 
-/** Returns what `token` may stand for in a phrase: a verb inflects first, and a noun anywhere. */
+/** Returns the phrase words that `token` matches. A verb lemma counts only if `isFirst`. */
 function getWordVariants(token: AnalyzedToken, isFirst: boolean): string[] {
   const verbs = isFirst ? getLemmas(token, "verb") : [];
+  // `generalizePronouns` replaces a possessive only before a space.
   const placeholder = generalizePronouns(`${token.word} `).trimEnd();
   return [...new Set([token.word, placeholder, ...verbs, ...getLemmas(token, "noun")])];
-}
-
-export function hasPronounObject(match: PhraseMatch, tokens: AnalyzedToken[]): boolean {
-  return (
-    match.lastIndex === match.firstIndex + 2 &&
-    OBJECT_PRONOUNS.has(tokens[match.firstIndex + 1].word) &&
-    ADVERBIAL_PARTICLES.has(tokens[match.lastIndex].word)
-  );
 }
 
 /** Finds the multi-word terms of a fixed list in sentences, in any inflection. */

@@ -7,17 +7,21 @@ import {
   MODALS,
   OBJECT_PRONOUNS,
   SUBJECT_PRONOUNS,
-} from "./word-classes";
+} from "./closed-class-words";
 import { getProbability, type AnalyzedToken } from "./word-readings";
 
 const PRONOUN_SUBJECT = /^(?:I|you|he|she|it|we|they|there|let's|that's|what's)\b(?!-)/i;
 /** A verb after one of these belongs to a subordinate clause: "a film that was banned". */
 const SUBORDINATORS =
   /^(?:that|which|who|whom|whose|what|where|when|while|if|because|as|than|until)$/;
-const PAST_WORD = /^(?:was|were|had)$/;
+const PAST_AUXILIARY = /^(?:was|were|had)$/;
 
-/** A sentence with more words than this is hardly ever a bare phrase. */
+/** An example with more words than this is nearly always a clause. */
 const MAX_PHRASE_WORD_COUNT = 9;
+const MIN_CERTAIN_PROBABILITY = 0.9;
+const MIN_FINITE_VERB_PROBABILITY = 0.5;
+/** A following object is evidence of a verb, so a lower probability suffices. */
+const MIN_TRANSITIVE_VERB_PROBABILITY = 0.2;
 
 function getFiniteVerbProbability(token: AnalyzedToken): number {
   return getProbability(
@@ -32,7 +36,7 @@ function canEndSubject(token: AnalyzedToken): boolean {
     DETERMINERS.has(token.word) || isParticle(token.word) || token.word === "and";
   const isModifier =
     token.word !== "one" &&
-    getProbability(token, ({ pos }) => pos === "adj" || pos === "adv") > 0.9;
+    getProbability(token, ({ pos }) => pos === "adj" || pos === "adv") > MIN_CERTAIN_PROBABILITY;
   return !isFunctionWord && !isModifier && !token.hasClitic;
 }
 
@@ -52,12 +56,12 @@ function isMainVerb(tokens: AnalyzedToken[], index: number, pos: WordClass): boo
     return (
       !token.word.endsWith("ing") &&
       !isParticle(token.word) &&
-      getProbability(token, (reading) => reading.pos === "verb") > 0.2
+      getProbability(token, (reading) => reading.pos === "verb") > MIN_TRANSITIVE_VERB_PROBABILITY
     );
   }
   // Without an object, a past form may be a participle: "women dressed in black". The examples of
   // adverbs are clauses as a rule, and those of adjectives are noun phrases.
-  const minProbability = pos === "adv" ? 0 : 0.5;
+  const minProbability = pos === "adv" ? 0 : MIN_FINITE_VERB_PROBABILITY;
   const isClauseLikely =
     pos !== "adj" || !isParticle(nextWord) || tokens.length > MAX_PHRASE_WORD_COUNT;
   return isClauseLikely && nextWord !== "by" && getFiniteVerbProbability(token) > minProbability;
@@ -78,15 +82,17 @@ export function isCompleteSentence(
   if (pos === "verb" && (/^[A-Z]/.test(example) || DETERMINERS.has(tokens[0].word))) {
     return true;
   }
-  const opensWithVerb =
-    PAST_WORD.test(tokens[0].word) ||
+  const startsWithVerb =
+    PAST_AUXILIARY.test(tokens[0].word) ||
     tokens[0].word === "to" ||
-    getProbability(tokens[0], (reading) => reading.pos === "verb") > 0.9;
-  if (opensWithVerb && !tokens[0].word.endsWith("ing")) {
+    getProbability(tokens[0], (reading) => reading.pos === "verb") > MIN_CERTAIN_PROBABILITY;
+  if (startsWithVerb && !tokens[0].word.endsWith("ing")) {
     return false;
   }
-  const clauseEnd = tokens.findIndex(({ word }, index) => index > 0 && SUBORDINATORS.test(word));
+  const subordinatorIndex = tokens.findIndex(
+    ({ word }, index) => index > 0 && SUBORDINATORS.test(word)
+  );
   return tokens
-    .slice(0, clauseEnd === -1 ? undefined : clauseEnd)
+    .slice(0, subordinatorIndex === -1 ? undefined : subordinatorIndex)
     .some((_, index) => index > 0 && isMainVerb(tokens, index, pos));
 }

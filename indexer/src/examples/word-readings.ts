@@ -1,11 +1,12 @@
 import type { Reading } from "../lexicon/lemmatizer";
 import { getInflection, getReadingWeight } from "../lexicon/reading-weights";
+import { computeSum } from "../utils/collections";
+import { DETERMINERS, MODALS, SUBJECT_PRONOUNS } from "./closed-class-words";
 import type { Token } from "./tokens";
-import { DETERMINERS, MODALS, SUBJECT_PRONOUNS } from "./word-classes";
 
 /** Scales the weight of a reading that the previous word makes improbable. */
 const CONTEXT_PENALTY = 0.01;
-/** The share of a token's total weight at which its lemma or word class counts as certain. */
+/** The share of a token's total weight at which its lemma counts as certain. */
 const MIN_CERTAIN_SHARE = 0.85;
 
 function fitsContext(reading: Reading, word: string, previousWord: string): boolean {
@@ -38,7 +39,7 @@ export function analyzeTokens(
         getReadingWeight(token.word, reading) *
         (fitsContext(reading, token.word, previousWord) ? 1 : CONTEXT_PENALTY)
     );
-    const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+    const totalWeight = computeSum(weights);
     return Object.assign(token, {
       readings,
       probabilities: weights.map((weight) => weight / totalWeight),

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { punctuateText, tidyText } from "./tidy-text";
+import { normalizeTypography, punctuateText } from "./typography";
 
 test.each([
   ["capitalizes the first word", "she ran home", "She ran home"],
@@ -11,7 +11,7 @@ test.each([
   ["converts a double hyphen", "go home--now", "Go home—now"],
   ["removes a trailing comma", "a long day,", "A long day"],
 ])("%s", (_, example, expected) => {
-  expect(tidyText(example)).toBe(expected);
+  expect(normalizeTypography(example)).toBe(expected);
 });
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
   ["an excerpt with an omission", "the road was...wet"],
   ["the residue of a malformed gloss", "; see also"],
 ])("rejects %s", (_, example) => {
-  expect(tidyText(example)).toBeNull();
+  expect(normalizeTypography(example)).toBeNull();
 });
 
 test.each([

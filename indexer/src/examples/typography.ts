@@ -8,7 +8,7 @@ const TERMINAL_PUNCTUATION = /[.?!…]”?$/;
  * Converts a WordNet example to modern typography and capitalizes it. Returns null for one that
  * shows no usage: a single word, an excerpt with omissions, or the residue of a malformed gloss.
  */
-export function tidyText(example: string): string | null {
+export function normalizeTypography(example: string): string | null {
   const text = example
     .replace(ALTERNATIVES, "")
     .replace(QUOTATION, "“$1”")
@@ -20,8 +20,8 @@ export function tidyText(example: string): string | null {
   return isUsable ? text.replace(/^“?[a-z](?![A-Z])/, (start) => start.toUpperCase()) : null;
 }
 
-/** Curls the apostrophes of `text` and ends a complete sentence with a period. Keeps all offsets. */
+/** Gives `text` typographic apostrophes, and a final period if `isComplete`. Keeps all offsets. */
 export function punctuateText(text: string, isComplete: boolean): string {
-  const curled = text.replaceAll("'", "’");
-  return isComplete && !TERMINAL_PUNCTUATION.test(curled) ? `${curled}.` : curled;
+  const result = text.replaceAll("'", "’");
+  return isComplete && !TERMINAL_PUNCTUATION.test(result) ? `${result}.` : result;
 }
