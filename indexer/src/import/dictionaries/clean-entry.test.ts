@@ -32,12 +32,16 @@ test("lists terms that clean to the same text once", () => {
   expect(sense.english).toEqual([{ text: "see", labels: [] }]);
 });
 
-test("drops a sense without a valid term and keeps the index of the next", () => {
+test("drops a sense without a valid term", () => {
+  expect(cleanEntry([createSense("one", ["1"])], FROM_ENGLISH)).toEqual([]);
+});
+
+test("keeps the index of a sense that follows a dropped one", () => {
   const senses = cleanEntry([createSense("one", ["1"]), createSense("one", ["man"])], FROM_ENGLISH);
   expect(senses.map((sense) => sense.senseIndex)).toEqual([1]);
 });
 
-test("adds an idiom without be as a sense that is no verb", () => {
+test("adds the complement of be as a sense without a part of speech", () => {
   expect(
     cleanEntry([createSense("to be under the weather", ["kränkeln"])], FROM_ENGLISH)
   ).toMatchObject([

@@ -21,7 +21,12 @@ test("skips plurals", () => {
   expect(parseTranslations("Maus {f} | Mäuse {pl} :: mouse | mice")).toEqual([["mouse"]]);
 });
 
-test("skips conjugated forms and keeps later infinitives", () => {
+test("skips conjugated forms", () => {
+  const line = "gehen {vi} | gehend | ging :: to go | going | went";
+  expect(parseTranslations(line)).toEqual([["to go"]]);
+});
+
+test("keeps an infinitive after conjugated forms", () => {
   const line = "gehen {vi} | gehend | ging | baden gehen :: to go | going | went | to go under";
   expect(parseTranslations(line)).toEqual([["to go"], ["to go under"]]);
 });

@@ -1,9 +1,9 @@
 import type { PartOfSpeech } from "@akin/contract";
 
 import { extractLabels } from "../usage-labels";
-import { removeAnnotations, splitTerms } from "./annotations";
 import { parsePosTag } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeAnnotations, splitTerms } from "./term-text";
 
 /** The German and English text at the same index between "|" separators. */
 interface Segment {

@@ -23,7 +23,7 @@ test("generalizes a possessive placeholder", () => {
   expect(cleanToTexts("to pull sb.’s leg")).toEqual(["pull one's leg"]);
 });
 
-test("keeps a pronoun that is no verb's object", () => {
+test("keeps a pronoun that is not the object of a verb", () => {
   expect(cleanToTexts("really something")).toEqual(["really something"]);
 });
 
@@ -47,8 +47,12 @@ test("splits alternative infinitives at a spaced slash", () => {
   expect(cleanToTexts("to nod off / to doze")).toEqual(["nod off", "doze"]);
 });
 
-test("drops optional parts and abbreviations", () => {
-  expect(cleanToTexts("(postal) money order /MO/")).toEqual(["money order"]);
+test("removes an optional part", () => {
+  expect(cleanToTexts("(postal) money order")).toEqual(["money order"]);
+});
+
+test("removes an abbreviation between slashes", () => {
+  expect(cleanToTexts("money order /MO/")).toEqual(["money order"]);
 });
 
 test("removes the article of a noun phrase", () => {

@@ -1,7 +1,7 @@
 import { cleanQueryText, getQueryError, type PartOfSpeech } from "@akin/contract";
 
 import { countWords } from "../../utils/count-words";
-import { collapseSpaces, expandAlternatives, removeAnnotations } from "./annotations";
+import { collapseSpaces, expandAlternatives, removeAnnotations } from "./term-text";
 
 export interface EnglishTerm {
   text: string;
@@ -25,7 +25,7 @@ const SPELLED_OUT_OBJECT = / (?:(?:to do|doing) )?(?:someone|somebody|something|
 const PREPOSITIONAL_TO =
   /^to (?:the|a|an|and|one's|my|your|his|her|its|our|their|this|that|these|some|all|no|any|what|which|whom|me|you|him|us|them)\b/;
 const DETACHED_PUNCTUATION = /(?:^| )[-']|-(?: |$)/;
-const LEFTOVER_MARKUP = /\b(?:etc|esp)\b|[^\p{Script=Latin} '-]/u;
+const RESIDUAL_MARKUP = /\b(?:etc|esp)\b|[^\p{Script=Latin} '-]/u;
 
 function isInfinitive(text: string, pos: PartOfSpeech | null): boolean {
   const canBeVerb = pos !== "adj" && pos !== "adv" && pos !== "other";
@@ -38,7 +38,7 @@ function removeArticle(text: string, pos: PartOfSpeech | null): string {
   return isNounPhrase ? text.replace(/^(?:a|an|the) /, "") : text;
 }
 
-function toDictionaryForm(phrase: string, pos: PartOfSpeech | null): EnglishTerm {
+function convertToDictionaryForm(phrase: string, pos: PartOfSpeech | null): EnglishTerm {
   const hasMarker = isInfinitive(phrase, pos);
   const text = hasMarker ? phrase.slice("to ".length) : phrase;
   const isVerb = hasMarker || pos === "verb";
@@ -53,7 +53,7 @@ function isValidTerm({ text }: EnglishTerm): boolean {
     getQueryError(text) === null &&
     countWords(text) <= MAX_WORD_COUNT &&
     !DETACHED_PUNCTUATION.test(text) &&
-    !LEFTOVER_MARKUP.test(text)
+    !RESIDUAL_MARKUP.test(text)
   );
 }
 
@@ -68,7 +68,7 @@ export function cleanEnglishTerm(rawTerm: string, pos: PartOfSpeech | null): Eng
   return collapseSpaces(text)
     .split(/ \/ (?=to )/)
     .flatMap(expandAlternatives)
-    .map((phrase) => toDictionaryForm(phrase, pos))
+    .map((phrase) => convertToDictionaryForm(phrase, pos))
     .filter(isValidTerm);
 }
 

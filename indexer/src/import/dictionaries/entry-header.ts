@@ -1,6 +1,6 @@
 import type { PartOfSpeech } from "@akin/contract";
 
-import { splitTerms } from "./annotations";
+import { splitTerms } from "./term-text";
 
 export interface EntryHeader {
   headwords: string[];

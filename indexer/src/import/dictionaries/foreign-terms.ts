@@ -1,7 +1,7 @@
 import { cleanQueryText } from "@akin/contract";
 
 import { countWords } from "../../utils/count-words";
-import { collapseSpaces, expandAlternatives, removeAnnotations } from "./annotations";
+import { collapseSpaces, expandAlternatives, removeAnnotations } from "./term-text";
 
 const MAX_WORD_COUNT = 7;
 const MAX_LENGTH = 60;

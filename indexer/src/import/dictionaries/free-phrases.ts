@@ -16,8 +16,8 @@ export function removeFreePhrases(
 }
 
 /**
- * Whether a Ding sense is a mere example or compound. Many idioms are in Ding alone, so a phrase
- * that has a usage label, or that heads an entry and is not a noun, is not one.
+ * Whether a Ding sense is only an example or a compound. Many idioms are in Ding alone, so this is
+ * false for a phrase that has a usage label, or that heads an entry and is not a noun.
  */
 export function isDingCollocation(sense: DictionarySense, isAttested: AttestationTest): boolean {
   const labels = [...sense.english, ...sense.foreign].flatMap((term) => term.labels);

@@ -7,16 +7,17 @@ import {
   getDictionaryPath,
 } from "../../tables/dictionary-table";
 import { writeCompressedTable } from "../../tables/table-file";
+import { addToTotal } from "../../utils/collections";
 import { cleanEntry } from "./clean-entry";
 import { type AttestationTest, isDingCollocation, removeFreePhrases } from "./free-phrases";
-import { createSpaceRestorer, type SpaceRestorer } from "./lost-spaces";
 import { readRawEntries } from "./source-formats";
+import { createSpaceRestorer, type SpaceRestorer } from "./space-restorer";
 
 interface ParsedDictionary extends Dictionary {
   senses: DictionarySense[];
 }
 
-const DICTIONARIES_WITH_LOST_SPACES = ["eng-spa", "nld-eng", "spa-eng"];
+const DICTIONARIES_WITH_MISSING_SPACES = ["eng-spa", "nld-eng", "spa-eng"];
 /** Dictionaries with English headwords that were collected from translated text or inverted. */
 const UNEDITED_DICTIONARIES = ["eng-ara", "eng-ces", "eng-hrv", "eng-hun"];
 
@@ -33,7 +34,7 @@ function countLanguagesByTerm(dictionaries: ParsedDictionary[]): Map<string, num
       .filter((dictionary) => dictionary.language === language)
       .flatMap(({ senses }) => senses.flatMap(({ english }) => english.map(({ text }) => text)));
     for (const term of new Set(terms)) {
-      languageCounts.set(term, (languageCounts.get(term) ?? 0) + 1);
+      addToTotal(languageCounts, term, 1);
     }
   }
   return languageCounts;
@@ -58,7 +59,7 @@ function refineSenses(
   if (name === "ding") {
     return senses.filter((sense) => !isDingCollocation(sense, isAttested));
   }
-  if (DICTIONARIES_WITH_LOST_SPACES.includes(name)) {
+  if (DICTIONARIES_WITH_MISSING_SPACES.includes(name)) {
     return senses.map((sense) => restoreEnglishSpaces(sense, restoreSpaces));
   }
   if (direction === "to-english" || UNEDITED_DICTIONARIES.includes(name)) {
@@ -81,7 +82,7 @@ export function importDictionaries(packageDirectory: string): void {
     parseDictionary(packageDirectory, dictionary)
   );
   const languageCounts = countLanguagesByTerm(
-    dictionaries.filter(({ name }) => !DICTIONARIES_WITH_LOST_SPACES.includes(name))
+    dictionaries.filter(({ name }) => !DICTIONARIES_WITH_MISSING_SPACES.includes(name))
   );
   const restoreSpaces = createSpaceRestorer(languageCounts);
   const isAttested: AttestationTest = (term) =>

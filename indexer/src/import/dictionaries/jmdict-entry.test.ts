@@ -24,7 +24,7 @@ test("separates a label from the translation that is joined to it", () => {
   ]);
 });
 
-test("carries the part of speech over to the next sense", () => {
+test("a sense without grammar lines inherits the part of speech", () => {
   const senses = parseJmdictEntry(`${HEADER}\n1. ${NOUN}\nhusband\n2. groom\n`);
   expect(senses.map((sense) => sense.pos)).toEqual(["noun", "noun"]);
 });
@@ -37,6 +37,6 @@ test("has no part of speech where the grammar lines conflict", () => {
 test.each([
   [HEADER, true],
   [" [news2] 修整 /shusei/", false],
-])("whether %s is common is %s", (header, expected) => {
+])("isCommonJmdictEntry of the header %s is %s", (header, expected) => {
   expect(isCommonJmdictEntry(`${header}\nword\n`)).toBe(expected);
 });

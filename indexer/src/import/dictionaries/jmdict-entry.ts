@@ -2,9 +2,9 @@ import type { PartOfSpeech } from "@akin/contract";
 
 import type { UsageLabel } from "../../tables/dictionary-table";
 import { extractLabels, mergeLabels, parseMarkers } from "../usage-labels";
-import { removeAnnotations, splitTerms } from "./annotations";
 import { removePronunciations } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeAnnotations, splitTerms } from "./term-text";
 
 const KANA_NOTE = "word usually written using kana alone";
 // The source has no separator between a note and the translations that follow it.

@@ -9,7 +9,7 @@ test("returns one sense for each numbered line", () => {
   ]);
 });
 
-test("skips examples and cross-references", () => {
+test("skips indented lines", () => {
   const senses = parsePlainEntry(
     'king\nkaralius\n      "Long live the king."\n   See also: {Rex}\n'
   );

@@ -1,7 +1,7 @@
 import { extractLabels } from "../usage-labels";
-import { splitTerms } from "./annotations";
 import { parseEntryHeader } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeSenseNumber, splitTerms } from "./term-text";
 
 // Examples, notes and cross-references are indented by at least two spaces.
 const SENSE_LINE = /^ ?\S/;
@@ -14,7 +14,7 @@ export function parsePlainEntry(entry: string): RawSense[] {
   return lines
     .filter((line) => SENSE_LINE.test(line))
     .map((line) => {
-      const text = line.replace(/^\d+\. /, "");
+      const text = removeSenseNumber(line);
       const translationText = text.replace(LEADING_ANNOTATIONS, "");
       const labels = extractLabels(text.slice(0, text.length - translationText.length));
       return { ...header, labels, translations: splitTerms(translationText) };

@@ -18,12 +18,18 @@ test("takes the part of speech from each section", () => {
   ]);
 });
 
-test("gives a phrasal verb its own headword and its label to all its senses", () => {
-  const entry = "bump\nI.  <V Phras>bump off  [nieform]  1.  stuknąć\n 2.  sprzątnąć\n";
-  expect(parsePolishEntry(entry)).toMatchObject([
-    { headwords: ["bump off"], labels: ["colloquial"], translations: ["stuknąć"] },
-    { headwords: ["bump off"], labels: ["colloquial"], translations: ["sprzątnąć"] },
+const PHRASAL_VERB_ENTRY = "bump\nI.  <V Phras>bump off  [nieform]  1.  stuknąć\n 2.  sprzątnąć\n";
+
+test("gives the senses of a phrasal verb its own headword", () => {
+  expect(parsePolishEntry(PHRASAL_VERB_ENTRY)).toMatchObject([
+    { headwords: ["bump off"], translations: ["stuknąć"] },
+    { headwords: ["bump off"], translations: ["sprzątnąć"] },
   ]);
+});
+
+test("applies the label of a section to all its senses", () => {
+  const labels = parsePolishEntry(PHRASAL_VERB_ENTRY).map((sense) => sense.labels);
+  expect(labels).toEqual([["colloquial"], ["colloquial"]]);
 });
 
 test("reads an idiom whose translation is on the next line", () => {

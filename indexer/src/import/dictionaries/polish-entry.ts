@@ -1,6 +1,5 @@
 import type { UsageLabel } from "../../tables/dictionary-table";
 import { extractLabels, mergeLabels } from "../usage-labels";
-import { removeAnnotations, splitTerms } from "./annotations";
 import {
   type EntryHeader,
   parseEntryHeader,
@@ -8,6 +7,7 @@ import {
   removePronunciations,
 } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeAnnotations, splitTerms } from "./term-text";
 
 /** The part of an entry under one Roman numeral. */
 interface Section extends EntryHeader {

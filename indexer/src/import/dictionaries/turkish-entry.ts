@@ -1,7 +1,7 @@
 import { extractLabels } from "../usage-labels";
-import { removeAnnotations, splitTerms } from "./annotations";
 import { parseEntryHeader } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeAnnotations, removeSenseNumber, splitTerms } from "./term-text";
 
 const BARE_MARKER =
   /(?<=^|[ ,])(?:(?:A\.B\.D|[İiI]ng|k\. ?dili|argo)\.?|(?:anat|ask|astr|bak|biyol|bot|coğr|çoğ|den|elek|fels|fiz|gen|geom|gram|huk|jeol|kıs|kim|leh|mak|mat|matb|mec|mim|müz|psik|tar|tıb|tic|zool)\.)(?=[ ,]|$)/g;
@@ -27,7 +27,7 @@ export function parseTurkishEntry(entry: string): RawSense[] {
   const { headwords } = parseEntryHeader(headerLine);
   const senses: RawSense[] = [];
   for (const line of lines) {
-    const annotatedText = line.replace(/^\d+\. /, "").replace(BARE_MARKER, "($&)");
+    const annotatedText = removeSenseNumber(line).replace(BARE_MARKER, "($&)");
     const text = removeAnnotations(annotatedText.replace(SCIENTIFIC_NAME, ""));
     const runOnIndex = findRunOnIndex(text, headwords[0] ?? "");
     const ownText = runOnIndex < 0 ? text.replace(/\.$/, "") : text.slice(0, runOnIndex);

@@ -1,7 +1,7 @@
 import { extractLabels } from "../usage-labels";
-import { splitTerms } from "./annotations";
 import { parseEntryHeader } from "./entry-header";
 import type { RawSense } from "./raw-sense";
+import { removeSenseNumber, splitTerms } from "./term-text";
 
 // A translation line ends in " 2." when a second definition shares its translations.
 const SECOND_DEFINITION_NUMBER = / 2\.$/;
@@ -29,7 +29,7 @@ export function parseWikdictEntry(entry: string): RawSense[] {
     return [];
   }
   return findTranslationLineIndexes(lines).map((lineIndex) => {
-    const text = lines[lineIndex].replace(/^\d+\. /, "").replace(SECOND_DEFINITION_NUMBER, "");
+    const text = removeSenseNumber(lines[lineIndex]).replace(SECOND_DEFINITION_NUMBER, "");
     const definition = lines[lineIndex + 1] ?? "";
     const labels = extractLabels(LEADING_PARENTHESES.exec(definition)?.[0] ?? "");
     return { ...header, labels, translations: splitTerms(text) };

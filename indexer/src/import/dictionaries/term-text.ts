@@ -33,8 +33,9 @@ export function splitTerms(text: string, separators = ",;"): string[] {
 }
 
 /**
- * Expands slashes between words: "put/throw off" gives "put off" and "throw off". Returns nothing
- * for a spaced slash, whose alternatives have an unknown extent, or for too many combinations.
+ * Expands slashes between words: "put/throw off" gives "put off" and "throw off". Returns []
+ * for a spaced slash, whose alternatives have an unknown extent, or for more than
+ * `MAX_ALTERNATIVE_COUNT` combinations.
  */
 export function expandAlternatives(text: string): string[] {
   if (!text.includes("/")) {
@@ -49,4 +50,9 @@ export function expandAlternatives(text: string): string[] {
     phrases = phrases.flatMap((phrase) => alternatives.map((option) => `${phrase} ${option}`));
   }
   return phrases.map((phrase) => phrase.trim());
+}
+
+/** Removes the leading "1. " of a numbered `line`. */
+export function removeSenseNumber(line: string): string {
+  return line.replace(/^\d+\. /, "");
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { expandAlternatives, removeAnnotations, splitTerms } from "./annotations";
+import { expandAlternatives, removeAnnotations, splitTerms } from "./term-text";
 
 test("removes nested annotations of every kind", () => {
   expect(removeAnnotations("go {went} (on (foot)) [Br.] <goe> out")).toBe("go out");
@@ -14,10 +14,10 @@ test("expands a slash between words", () => {
   expect(expandAlternatives("put/throw off")).toEqual(["put off", "throw off"]);
 });
 
-test("gives up on a spaced slash", () => {
+test("returns no phrase for a spaced slash", () => {
   expect(expandAlternatives("a hard / tough nut")).toEqual([]);
 });
 
-test("gives up on too many combinations", () => {
+test("returns no phrase for more than 8 combinations", () => {
   expect(expandAlternatives("a/b/c d/e/f")).toEqual([]);
 });

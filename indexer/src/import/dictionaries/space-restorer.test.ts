@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createSpaceRestorer } from "./lost-spaces";
+import { createSpaceRestorer } from "./space-restorer";
 
 const restoreSpaces = createSpaceRestorer(
   new Map([
