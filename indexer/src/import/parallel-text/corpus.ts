@@ -1,27 +1,19 @@
 import { removeMarkup } from "./markup";
-import type { SegmentPair, TokenizedPair } from "./segment-pair";
+import { pairByIndex, type SegmentPair, type TokenizedPair } from "./segment-pair";
 import { splitSentences, type Tokenizer } from "./tokenizer";
 
 const MAX_TOKEN_COUNT = 80;
 const MAX_LENGTH_RATIO = 3;
 
 /** Splits a segment into sentence pairs if both sides have the same number of sentences. */
-function pairSentences({ english, foreign }: SegmentPair): SegmentPair[] {
-  const englishSentences = splitSentences(english);
-  const foreignSentences = splitSentences(foreign);
-  if (englishSentences.length !== foreignSentences.length) {
-    return [{ english, foreign }];
-  }
-  return englishSentences.map((sentence, index) => ({
-    english: sentence,
-    foreign: foreignSentences[index],
-  }));
+function pairSentences(segment: SegmentPair): SegmentPair[] {
+  return pairByIndex(splitSentences(segment.english), splitSentences(segment.foreign)) ?? [segment];
 }
 
 function hasAlignableLength({ english, foreign }: TokenizedPair): boolean {
-  const shorter = Math.min(english.length, foreign.length);
-  const longer = Math.max(english.length, foreign.length);
-  return shorter > 0 && longer <= Math.min(MAX_TOKEN_COUNT, shorter * MAX_LENGTH_RATIO);
+  const minLength = Math.min(english.length, foreign.length);
+  const maxLength = Math.max(english.length, foreign.length);
+  return minLength > 0 && maxLength <= Math.min(MAX_TOKEN_COUNT, minLength * MAX_LENGTH_RATIO);
 }
 
 /** Detects English left on the foreign side, also where it is an older revision of the source. */

@@ -13,7 +13,7 @@ test("pairs paragraphs by index", () => {
   ]);
 });
 
-test("leaves out code", () => {
+test("removes code elements", () => {
   const [pair] = pairParagraphs(createPage("Run <code>ls</code> now"), createPage("Lancez-le"));
   expect(pair.english).toBe("Run now");
 });

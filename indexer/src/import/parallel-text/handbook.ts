@@ -4,7 +4,7 @@ import path from "node:path";
 import { parse } from "node-html-parser";
 
 import { getLocaleLanguage } from "./locales";
-import type { SegmentPair } from "./segment-pair";
+import { pairByIndex, type SegmentPair } from "./segment-pair";
 
 const HANDBOOK_DIRECTORY = "usr/share/doc/debian-handbook/html";
 const ENGLISH_LOCALE = "en-US";
@@ -21,15 +21,7 @@ function extractParagraphs(html: string): string[] {
 
 /** Pairs the paragraphs of two editions of a page by index. Differing counts give no pairs. */
 export function pairParagraphs(englishHtml: string, foreignHtml: string): SegmentPair[] {
-  const englishParagraphs = extractParagraphs(englishHtml);
-  const foreignParagraphs = extractParagraphs(foreignHtml);
-  if (englishParagraphs.length !== foreignParagraphs.length) {
-    return [];
-  }
-  return englishParagraphs.map((english, index) => ({
-    english,
-    foreign: foreignParagraphs[index],
-  }));
+  return pairByIndex(extractParagraphs(englishHtml), extractParagraphs(foreignHtml)) ?? [];
 }
 
 /** Returns the paragraphs of The Debian Administrator's Handbook, if it exists in `language`. */

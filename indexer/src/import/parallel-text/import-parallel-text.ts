@@ -6,7 +6,7 @@ import { ALIGNMENT_LANGUAGES, writeAlignments } from "../../tables/alignment-tab
 import { computeSum } from "../../utils/collections";
 import { findCatalogues, readCatalogue } from "./catalogues";
 import { buildCorpus } from "./corpus";
-import { createEnglishTokenizer } from "./english-lemmas";
+import { createEnglishTokenizer } from "./english-tokenizer";
 import { readHandbook } from "./handbook";
 import { countLinks } from "./link-counts";
 import { pruneLinks } from "./link-pruning";

@@ -30,7 +30,7 @@ test("links words that occur together, against the word order", () => {
   expect(getLinkedWords(corpus, "red")).toEqual(["rouge"]);
 });
 
-test("uses the position where co-occurrence cannot decide", () => {
+test("uses the position where co-occurrence is ambiguous", () => {
   expect(getLinkedWords(createCorpus(["dogs bark", "hunde bellen"]), "bark")).toEqual(["bellen"]);
 });
 

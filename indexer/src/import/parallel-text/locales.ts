@@ -11,6 +11,6 @@ export function getLocaleLanguage(locale: string): string | null {
   if (language === undefined || TRADITIONAL_CHINESE.test(locale)) {
     return null;
   }
-  // The dictionary tables file Bokmål under Norwegian.
+  // The dictionary tables use the code "no" for Bokmål.
   return language === "nb" ? "no" : language;
 }

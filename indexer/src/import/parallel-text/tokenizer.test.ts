@@ -2,8 +2,12 @@ import { expect, test } from "vitest";
 
 import { createTokenizer, splitSentences } from "./tokenizer";
 
-test("lowercases words and drops numbers and punctuation", () => {
-  expect(createTokenizer("de")("Die 3 Häuser, bitte!")).toEqual(["die", "häuser", "bitte"]);
+test("lowercases words", () => {
+  expect(createTokenizer("de")("Die Häuser")).toEqual(["die", "häuser"]);
+});
+
+test("drops numbers and punctuation", () => {
+  expect(createTokenizer("de")("nur 3, bitte!")).toEqual(["nur", "bitte"]);
 });
 
 test("separates an elided article from its noun", () => {

@@ -1,3 +1,4 @@
+import { computeSum } from "../../utils/collections";
 import {
   encodeCorpus,
   type EncodedCorpus,
@@ -8,11 +9,11 @@ import type { TokenizedPair } from "./segment-pair";
 
 /** How sharply the prior prefers tokens at the same relative position in their sentences. */
 const DIAGONAL_TENSION = 4;
-/** The first iterations ignore position, or the prior would lock in "red" = "maison". */
+/** The first iterations ignore position, or the model would converge on "red" = "maison". */
 const ITERATION_TENSIONS = [0, 0, DIAGONAL_TENSION, DIAGONAL_TENSION, DIAGONAL_TENSION];
 /** The prior probability that a token has no counterpart. */
 const NULL_PRIOR = 0.1;
-/** Added to each word's expected count, so that a rare word does not absorb its whole sentence. */
+/** Added to each word's expected count, so that a rare word is not linked to every token. */
 const COUNT_SMOOTHING = 5;
 const MIN_LINK_POSTERIOR = 0.25;
 
@@ -39,7 +40,7 @@ function getDiagonalPrior(rowCount: number, columnCount: number, tension: number
       const columnPosition = ((cell % columnCount) + 0.5) / columnCount;
       return Math.exp(-tension * Math.abs(rowPosition - columnPosition));
     });
-    const meanWeight = weights.reduce((sum, weight) => sum + weight) / weights.length;
+    const meanWeight = computeSum(weights) / weights.length;
     diagonalPriorCache.set(
       key,
       weights.map((weight) => weight / meanWeight)

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import type { Reading } from "../../lexicon/lemmatizer";
-import { createEnglishTokenizer } from "./english-lemmas";
+import { createEnglishTokenizer } from "./english-tokenizer";
 
 const tokenize = createEnglishTokenizer(
   new Map<string, Reading[]>([
