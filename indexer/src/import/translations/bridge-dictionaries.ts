@@ -1,11 +1,11 @@
 import type { PartOfSpeech } from "@akin/contract";
 
+import { readDictdEntries } from "../dictd-file";
 import { cleanForeignTerm } from "../dictionaries/foreign-terms";
 import { parseJmdictEntry } from "../dictionaries/jmdict-entry";
 import { parsePlainEntry } from "../dictionaries/plain-entry";
 import type { EntryParser } from "../dictionaries/raw-sense";
 import { parseWikdictEntry } from "../dictionaries/wikdict-entry";
-import { readDictdEntries } from "../dictd-file";
 
 /** A FreeDict dictionary between two languages other than English. */
 export interface BridgeDictionary {

@@ -68,7 +68,7 @@ export function collectCandidates(key: string, evidence: LanguageEvidence): Cand
   for (const { foreign, termClass, support } of evidence.triangulations.get(key) ?? []) {
     addCandidate(candidates, foreign, termClass).triangulationSupport += support;
   }
-  // Alignments confuse a word with its neighbours, so they propose terms only to fill a gap.
+  // Alignments often link an adjacent word, so they are used only if there is no other candidate.
   if (candidates.length === 0) {
     return findAlignedWords(key, evidence).map((word) => addCandidate(candidates, word, null));
   }

@@ -1,8 +1,10 @@
 import { removeDiacritics } from "@akin/contract";
 import { distance } from "fastest-levenshtein";
 
+import { applyReplacements, type Replacement } from "./replacements";
+
 /** Polish spellings and their regular Czech counterparts, without diacritics. */
-const POLISH_TO_CZECH: [RegExp, string][] = [
+const POLISH_TO_CZECH: Replacement[] = [
   [/ć(?= |$)/g, "t"],
   [/się/g, "se"],
   [/(?<=[csr])z/g, ""],
@@ -16,10 +18,7 @@ const ALPHABETIC_DIACRITIC = /[\u00C0-\u024F\u0390\u03AC-\u03B0\u03CA-\u03CE]/;
 const MIN_COGNATE_SIMILARITY = 0.5;
 
 export function transliteratePolishToCzech(term: string): string {
-  return POLISH_TO_CZECH.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    term
-  );
+  return applyReplacements(term, POLISH_TO_CZECH);
 }
 
 /** Returns `term` in lowercase and without diacritics. */

@@ -8,9 +8,9 @@ import {
   readDictionary,
   type UsageLabel,
 } from "../../tables/dictionary-table";
+import { getTranslationKey } from "../../translations/translation-key";
 import { appendToList } from "../../utils/collections";
 import { countWords } from "../../utils/count-words";
-import { getTranslationKey } from "../../translations/translation-key";
 import { getOrderWeight } from "../../utils/order-weight";
 
 /** A part of speech, or "name" where the English term is capitalized. */
@@ -54,7 +54,7 @@ const FOREIGN_LABEL_FACTORS: Partial<Record<UsageLabel, number>> = {
   technical: 0.8,
 };
 
-/** Whoever looks up "piece of cake" means the idiom, so its label marks the main sense. */
+/** The idiom is the main sense of a phrase such as "piece of cake", so its label raises its weight. */
 const IDIOM_FACTOR = 4;
 const IDIOM_LABELS: UsageLabel[] = ["colloquial", "figurative"];
 const MIN_IDIOM_WORD_COUNT = 3;

@@ -1,8 +1,8 @@
 import { isStopWord } from "../../lexicon/stop-words";
 import type { WordNet, WordSense } from "../../lexicon/wordnet";
-import type { TermClass } from "./direct-links";
-import { computeSum } from "../../utils/collections";
 import { getTranslationKey } from "../../translations/translation-key";
+import { computeSum } from "../../utils/collections";
+import type { TermClass } from "./direct-links";
 
 export interface ProfileSense {
   termClass: TermClass;

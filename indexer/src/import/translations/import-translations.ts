@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
-
 import { LANGUAGE_CODES } from "@akin/contract";
 
 import { buildReadingsByForm } from "../../lexicon/lemmatizer";
@@ -9,26 +7,10 @@ import { type TranslationTable, writeTranslationTable } from "../../tables/trans
 import { getTranslationKey } from "../../translations/translation-key";
 import { buildHeadwordProfile } from "./headword-profiles";
 import { buildLanguageEvidence } from "./language-evidence";
+import { mergeSpellings } from "./merge-spellings";
 import { rankTranslations } from "./rank-translations";
 import { collectTranslatedTerms } from "./translated-terms";
 import { readTranslationSources, type TranslationSources } from "./translation-sources";
-
-/**
- * Stores each term's translations under its key, where any spelling finds them. A term keeps a row
- * of its own only if they differ from its key's, as the noun "make-up" does from the verb "make up".
- */
-export function mergeSpellings(translationsByTerm: TranslationTable): TranslationTable {
-  const table: TranslationTable = new Map();
-  for (const [term, translations] of translationsByTerm) {
-    const key = getTranslationKey(term);
-    const keyTranslations = table.get(key) ?? translationsByTerm.get(key) ?? translations;
-    table.set(key, keyTranslations);
-    if (!isDeepStrictEqual(translations, keyTranslations)) {
-      table.set(term, translations);
-    }
-  }
-  return table;
-}
 
 function computeTranslationTable(sources: TranslationSources): TranslationTable {
   const wordNet = readWordNet();

@@ -3,13 +3,13 @@ import type { LanguageCode } from "@akin/contract";
 import type { Alignment } from "../../tables/alignment-table";
 import { foldSpelling, transliteratePolishToCzech } from "./cognates";
 import type { DirectLinks, TermClass } from "./direct-links";
-import { createTermCorrector, type TermCorrector } from "./term-corrections";
 import { indexAlignments, type ParallelTextEvidence } from "./parallel-text-evidence";
 import { buildRoutes, countTargetTerms, selectDictionariesTo } from "./routes";
+import { createTermCorrector, type TermCorrector } from "./term-corrections";
 import type { TranslationSources } from "./translation-sources";
 import { triangulateTranslations, type Triangulations } from "./triangulate";
 
-/** What the dictionaries say about one term of the target language. */
+/** The dictionary evidence for one term of the target language. */
 export interface ForeignTerm {
   /** The translation keys of its direct English translations. */
   keys: string[];

@@ -1,6 +1,6 @@
 import type { Alignment } from "../../tables/alignment-table";
-import { addToTotal, appendToList } from "../../utils/collections";
 import { getTranslationKey } from "../../translations/translation-key";
+import { addToTotal, appendToList } from "../../utils/collections";
 
 export interface ParallelTextEvidence {
   alignmentsByKey: Map<string, Alignment[]>;
@@ -10,10 +10,10 @@ export interface ParallelTextEvidence {
 
 /** Rarer links are often alignment errors. */
 const MIN_LINK_COUNT = 2;
-const INFLECTION_MATCH = 0.7;
+const INFLECTION_MATCH_WEIGHT = 0.7;
 const MIN_STEM_LENGTH = 4;
 const MAX_SUFFIX_LENGTH = 2;
-const MAX_INFLECTION_GROWTH = 3;
+const MAX_INFLECTION_EXTRA_LENGTH = 3;
 /** Added to a term's total link count, so that a share of few links counts for less. */
 const LINK_COUNT_SMOOTHING = 4;
 
@@ -23,7 +23,7 @@ function findLongestWord(phrase: string): string {
     .reduce((longest, word) => (word.length > longest.length ? word : longest));
 }
 
-/** A crude stem that serves all languages: the longest word without its last two letters. */
+/** A language-independent stem: the longest word without its last two letters. */
 function getStem(term: string): string {
   const word = term.includes(" ") ? findLongestWord(term) : term;
   return word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_SUFFIX_LENGTH));
@@ -39,13 +39,14 @@ export function indexAlignments(alignments: Alignment[]): ParallelTextEvidence {
   return { alignmentsByKey, stemCounts };
 }
 
-/** Returns 1 if `form` is `term`, a little less if it looks like an inflection of it, else 0. */
-function matchForm(form: string, term: string, stem: string): number {
+/** Returns 1 if `form` is `term`, `INFLECTION_MATCH_WEIGHT` if it extends `stem`, and otherwise 0. */
+function getMatchWeight(form: string, term: string, stem: string): number {
   if (form === term) {
     return 1;
   }
-  const isInflection = form.startsWith(stem) && form.length <= term.length + MAX_INFLECTION_GROWTH;
-  return isInflection ? INFLECTION_MATCH : 0;
+  const isInflection =
+    form.startsWith(stem) && form.length <= term.length + MAX_INFLECTION_EXTRA_LENGTH;
+  return isInflection ? INFLECTION_MATCH_WEIGHT : 0;
 }
 
 /** Returns the smoothed share of `alignments`, those of one English term, that go to `foreign`. */
@@ -55,7 +56,7 @@ export function getAlignmentShare(alignments: Alignment[], foreign: string): num
   let matchCount = 0;
   let totalCount = LINK_COUNT_SMOOTHING;
   for (const { foreign: form, linkCount } of alignments) {
-    matchCount += linkCount * matchForm(form, term, stem);
+    matchCount += linkCount * getMatchWeight(form, term, stem);
     totalCount += linkCount;
   }
   return matchCount / totalCount;

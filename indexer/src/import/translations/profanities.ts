@@ -9,7 +9,7 @@ import { cuss as portugueseRatings } from "cuss/pt";
 
 import { DATA_DIRECTORY, readTextTable } from "../../tables/table-file";
 
-/** The rating of a word that is unlikely to have a clean use. */
+/** The rating of a word that is unlikely to have an inoffensive use. */
 const PROFANE_RATING = 2;
 
 const RATINGS_BY_LANGUAGE: Partial<Record<LanguageCode, Record<string, number>>> = {
@@ -19,7 +19,7 @@ const RATINGS_BY_LANGUAGE: Partial<Record<LanguageCode, Record<string, number>>>
   pt: portugueseRatings,
 };
 
-/** Whether `foreign` is a known profanity of `language` although the English `key` is none. */
+/** Whether `foreign` is a known profanity of `language` and the English `key` is not. */
 export function addsProfanity(key: string, foreign: string, language: LanguageCode): boolean {
   return (
     RATINGS_BY_LANGUAGE[language]?.[foreign] === PROFANE_RATING &&

@@ -105,7 +105,7 @@ test("a cognate comes first", () => {
   expect(rankScenario("infirmary", { links })[0]).toBe("infirmerie");
 });
 
-test("a clean term gets no profanity beside a clean translation", () => {
+test("a profanity is omitted for an inoffensive term that has another translation", () => {
   const links = { mess: [createLink("merde"), createLink("désordre")] };
   expect(rankScenario("mess", { links })).toEqual(["désordre"]);
 });
@@ -127,12 +127,12 @@ test("a Czech adjective is listed in its masculine form only", () => {
   expect(rankScenario("blue", { language: "cs", links })).toEqual(["modrý"]);
 });
 
-test("the parallel text fills a gap with a dictionary word", () => {
+test("a term without links gets an aligned dictionary word", () => {
   const alignments = [{ english: "evade", foreign: "éviter", linkCount: 20 }];
   expect(rankScenario("evade", { links: AVOID_LINKS, alignments })).toEqual(["éviter"]);
 });
 
-test("the parallel text does not fill a gap with an inflected form", () => {
+test("a term without links gets no aligned inflected form", () => {
   const alignments = [{ english: "evade", foreign: "évitez", linkCount: 20 }];
   expect(rankScenario("evade", { links: AVOID_LINKS, alignments })).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import type { Alignment } from "../../tables/alignment-table";
-import type { TermClass } from "./direct-links";
 import { computeMean, computeSum } from "../../utils/collections";
+import { countWords } from "../../utils/count-words";
 import { type Candidate, collectCandidates } from "./candidates";
 import { foldSpelling, getCognateScore } from "./cognates";
+import type { TermClass } from "./direct-links";
 import { getClassShare, getSynonymShare, type HeadwordProfile } from "./headword-profiles";
 import type { ForeignTerm, LanguageEvidence, RelatedTranslation } from "./language-evidence";
-import { countWords } from "../../utils/count-words";
 import { getAlignmentShare, getCorpusCount } from "./parallel-text-evidence";
 import { addsProfanity } from "./profanities";
 import { type ScoredTranslation, selectTranslations } from "./select-translations";
@@ -87,7 +87,7 @@ function getSpecificityFactor({ triangulationSupport }: Candidate, term: Foreign
   );
 }
 
-/** How ordinary the candidate is in its own language. */
+/** How common the candidate is in its own language. */
 function getCommonnessFactor(
   { foreign, registerFactors }: Candidate,
   { profile, evidence }: ScoringContext
@@ -106,7 +106,7 @@ function getCommonnessFactor(
 
 function scoreCandidate(candidate: Candidate, context: ScoringContext): ScoredTranslation {
   const { foreign, triangulationSupport } = candidate;
-  const term = context.evidence.foreignTerms.get(foreign) as ForeignTerm;
+  const term = context.evidence.foreignTerms.get(foreign)!;
   const spelling = foldSpelling(foreign);
   const score =
     getSupport(candidate, spelling, context) *

@@ -1,9 +1,11 @@
 import { removeDiacritics } from "@akin/contract";
 
+import { findBestSpellings } from "../best-spellings";
+
 /** Maps misspelled terms to their correct spelling, or to "" if it is unknown. */
 export type Respellings = Map<string, string>;
 
-/** The accents of a shorter term often tell two words apart. */
+/** The accents of a shorter term often distinguish two words. */
 const MIN_RESPELLED_LENGTH = 5;
 
 function foldAccentsAndSpaces(term: string): string {
@@ -19,13 +21,7 @@ export function findRespellings(
   terms: Set<string>,
   referenceCounts: Map<string, number>
 ): Respellings {
-  const spellingsByFold = new Map<string, { text: string; count: number }>();
-  for (const [text, count] of referenceCounts) {
-    const fold = foldAccentsAndSpaces(text);
-    if (count > (spellingsByFold.get(fold)?.count ?? 0)) {
-      spellingsByFold.set(fold, { text, count });
-    }
-  }
+  const spellingsByFold = findBestSpellings(referenceCounts, foldAccentsAndSpaces);
   const respellings: Respellings = new Map();
   for (const term of terms) {
     const spelling = spellingsByFold.get(foldAccentsAndSpaces(term));

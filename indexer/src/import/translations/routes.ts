@@ -1,6 +1,6 @@
 import { addToTotal, appendToList } from "../../utils/collections";
-import type { BridgeDictionary } from "./bridge-dictionaries";
 import { getOrderWeight } from "../../utils/order-weight";
+import type { BridgeDictionary } from "./bridge-dictionaries";
 import type { DirectLinks } from "./direct-links";
 import type { BridgeLink, Route } from "./triangulate";
 
@@ -18,7 +18,7 @@ function reverseDictionary({
   };
 }
 
-/** Returns the `dictionaries` that have `language`, each turned so that it is the target. */
+/** Returns the `dictionaries` that have `language`, reversed where needed to make it the target. */
 export function selectDictionariesTo(
   language: string,
   dictionaries: BridgeDictionary[]

@@ -27,7 +27,7 @@ function isVariant(translation: ScoredTranslation, listed: ScoredTranslation): b
   return distance(translation.spelling, listed.spelling) <= typoLimit;
 }
 
-/** Returns the best of `translations`, followed by the others that are worth listing after it. */
+/** Returns the best of `translations`, followed by those that score near it and are distinct. */
 export function selectTranslations(translations: ScoredTranslation[]): string[] {
   const [best, ...others] = translations.toSorted((first, second) => second.score - first.score);
   const selection = [best];

@@ -71,8 +71,11 @@ test.each([
   expect(correctTerm(language, term)).toBe(expectedTerm);
 });
 
-test("lowercases a Czech adjective but not a surname", () => {
-  const terms = new Set(["Africký", "africký", "Čajkovský"]);
-  const corrector = createTermCorrector("cs", terms, new Map());
-  expect(["Africký", "Čajkovský"].map(corrector)).toEqual(["africký", "Čajkovský"]);
+test("lowercases a Czech adjective that is also listed in lowercase", () => {
+  const corrector = createTermCorrector("cs", new Set(["Africký", "africký"]), new Map());
+  expect(corrector("Africký")).toBe("africký");
+});
+
+test("keeps the capital of a Czech surname", () => {
+  expect(correctTerm("cs", "Čajkovský")).toBe("Čajkovský");
 });

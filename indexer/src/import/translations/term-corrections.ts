@@ -1,13 +1,14 @@
 import type { LanguageCode } from "@akin/contract";
 
 import { readSlurs } from "./profanities";
+import { applyReplacements, type Replacement } from "./replacements";
 import { findRespellings, rejectUnknownWords, type Respellings } from "./respellings";
 
 /** Returns the term in its language's current spelling, or "" if it must not be listed. */
 export type TermCorrector = (term: string) => string;
 
-const CORRECTION_RULES: Partial<Record<LanguageCode, [RegExp, string][]>> = {
-  // Czech and Polish verbs come with a placeholder for their object: "zbavit se čeho".
+const CORRECTION_RULES: Partial<Record<LanguageCode, Replacement[]>> = {
+  // Czech and Polish verbs have a placeholder for their object: "zbavit se čeho".
   cs: [[/(?: (?:[kosvz]|do|na|od|po|pro|za))? (?:ně)?(?:čeho|čemu|čím|koho|komu|kým)$/, ""]],
   pl: [[/(?: (?:[owz]|do|na|nad|od|po|za))? (?:czegoś|czemuś|czymś|kogoś|komuś|kimś)$/, ""]],
   // A single hiragana is a particle or an affix.
@@ -23,12 +24,12 @@ const CORRECTION_RULES: Partial<Record<LanguageCode, [RegExp, string][]>> = {
     [/(?<=^| )I(?=[aâeıioöuü])/g, "l"],
     // It also keeps the hyphens of line breaks.
     [/- /g, ""],
-    // A definition has "or" or "such as", or starts with "this"; "ABD" is a stray region marker.
+    // A definition has "or" or "such as", or starts with "this"; "ABD" is an unparsed region marker.
     [/^(?:.* (?:veya|gibi) .*|bu \S+ \S.*|ABD\b.*)$/, ""],
   ],
 };
 
-/** The languages whose English dictionaries have lost accents or spaces. */
+/** The languages whose English dictionaries have missing accents or spaces. */
 const RESPELLED_LANGUAGES: LanguageCode[] = ["es", "pt", "tr"];
 
 /** The Czech dictionary copies the capital of "African" to "Africký", but also has the right form. */
@@ -49,7 +50,7 @@ export function createTermCorrector(
   referenceCounts: Map<string, number>
 ): TermCorrector {
   const respellings: Respellings = new Map([
-    // Most phrases of eng-spa have lost their spaces, so an unknown word is rarely a word.
+    // Most phrases of eng-spa lack their spaces, so an unattested word is rarely valid.
     ...(language === "es" ? rejectUnknownWords(terms, referenceCounts) : []),
     ...(language === "cs" ? findCapitalizedCzechAdjectives(terms) : []),
     ...(RESPELLED_LANGUAGES.includes(language) ? findRespellings(terms, referenceCounts) : []),
@@ -57,10 +58,7 @@ export function createTermCorrector(
   const rules = CORRECTION_RULES[language] ?? [];
   const slurs = new Set(readSlurs(language));
   return (term) => {
-    const correctedTerm = rules.reduce(
-      (text, [pattern, replacement]) => text.replace(pattern, replacement),
-      respellings.get(term) ?? term
-    );
+    const correctedTerm = applyReplacements(respellings.get(term) ?? term, rules);
     return slurs.has(correctedTerm) ? "" : correctedTerm;
   };
 }

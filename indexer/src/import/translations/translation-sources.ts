@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES } from "@akin/contract";
 
-import { isCommonJmdictEntry, parseJmdictEntry } from "../dictionaries/jmdict-entry";
 import { readDictdEntries } from "../dictd-file";
+import { isCommonJmdictEntry, parseJmdictEntry } from "../dictionaries/jmdict-entry";
 import { type BridgeDictionary, readBridgeDictionaries } from "./bridge-dictionaries";
 import { type DirectLinks, readDirectLinks } from "./direct-links";
 

@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from "@akin/contract";
 
-import type { DirectLink, DirectLinks, TermClass } from "./direct-links";
 import { addToTotal, computeSum, findMaximum, raiseToMaximum } from "../../utils/collections";
+import type { DirectLink, DirectLinks, TermClass } from "./direct-links";
 
 /** A translation on which at least two intermediate languages agree. */
 export interface TriangulatedTranslation {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { mergeSpellings } from "./import-translations";
+import { mergeSpellings } from "./merge-spellings";
 
 test("spellings with the same translations share their key's row", () => {
   const table = mergeSpellings(
