@@ -43,7 +43,7 @@ function findIllustratedTerm({
       ? []
       : { term, firstIndex: index, lastIndex: index, isIllustrated: true };
   });
-  // Where several tokens qualify, as in "light the light", the likeliest in this word class is used.
+  // Of several matching tokens, as in "light the light", the likeliest in this word class is used.
   return findMaximum(candidates, ({ firstIndex }) =>
     getProbability(tokens[firstIndex], ({ pos }) => pos === synset.pos)
   );

@@ -54,7 +54,7 @@ const FOREIGN_LABEL_FACTORS: Partial<Record<UsageLabel, number>> = {
   technical: 0.8,
 };
 
-/** The idiom is the main sense of a phrase such as "piece of cake", so its label raises its weight. */
+/** The idiom is the main sense of a phrase such as "piece of cake", so its label adds weight. */
 const IDIOM_FACTOR = 4;
 const IDIOM_LABELS: UsageLabel[] = ["colloquial", "figurative"];
 const MIN_IDIOM_WORD_COUNT = 3;

@@ -5,7 +5,7 @@ import { getTranslationKey } from "../../translations/translation-key";
 
 /**
  * Stores each term's translations under its key, where any spelling finds them. A term keeps a row
- * of its own only if they differ from its key's, as the noun "make-up" does from the verb "make up".
+ * of its own only if they differ from the key's, as for "make-up" and "make up".
  */
 export function mergeSpellings(translationsByTerm: TranslationTable): TranslationTable {
   const table: TranslationTable = new Map();

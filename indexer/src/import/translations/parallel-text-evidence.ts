@@ -39,7 +39,7 @@ export function indexAlignments(alignments: Alignment[]): ParallelTextEvidence {
   return { alignmentsByKey, stemCounts };
 }
 
-/** Returns 1 if `form` is `term`, `INFLECTION_MATCH_WEIGHT` if it extends `stem`, and otherwise 0. */
+/** Returns 1 if `form` is `term`, `INFLECTION_MATCH_WEIGHT` if it extends `stem`, else 0. */
 function getMatchWeight(form: string, term: string, stem: string): number {
   if (form === term) {
     return 1;

@@ -24,7 +24,7 @@ const CORRECTION_RULES: Partial<Record<LanguageCode, Replacement[]>> = {
     [/(?<=^| )I(?=[aâeıioöuü])/g, "l"],
     // It also keeps the hyphens of line breaks.
     [/- /g, ""],
-    // A definition has "or" or "such as", or starts with "this"; "ABD" is an unparsed region marker.
+    // A definition has "or" or "such as", or starts with "this"; "ABD" is a region marker.
     [/^(?:.* (?:veya|gibi) .*|bu \S+ \S.*|ABD\b.*)$/, ""],
   ],
 };
