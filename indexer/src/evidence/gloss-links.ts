@@ -25,13 +25,19 @@ const NEGATED_TEXT =
 const RELATIONAL_CLAUSE =
   /^(?:of or|of and|(?:relating|related|pertaining|belonging) to|(?:often )?used) /;
 
-function splitDefinition(definition: string): string[] {
+/** Returns the lowercase clauses of `definition`, without negated text and relational clauses. */
+export function splitDefinition(definition: string): string[] {
   return definition
     .toLowerCase()
     .replace(/\([^)]*\)/g, " ")
     .split(/[;:]/)
     .map((clause) => clause.replace(NEGATED_TEXT, "").replace(/\s+/g, " ").trim())
     .filter((clause) => clause !== "" && !RELATIONAL_CLAUSE.test(clause));
+}
+
+/** Returns the coordinated parts of `clause`: "evade" and "shun" for "to evade or shun". */
+export function splitAlternatives(clause: string): string[] {
+  return clause.split(/,? (?:or|and) |, /).map((text) => text.replace(CLAUSE_PREFIX, ""));
 }
 
 function findEntryAt(
@@ -68,9 +74,8 @@ export function findGlossLinks(
 ): Map<number, number> {
   const weights = new Map<number, number>();
   for (const clause of splitDefinition(synset.definition)) {
-    const alternatives = clause.split(/,? (?:or|and) |, /);
-    const wholeEntries = alternatives.map((text) =>
-      vocabulary.findEntry(text.replace(CLAUSE_PREFIX, ""), synset.pos)
+    const wholeEntries = splitAlternatives(clause).map((text) =>
+      vocabulary.findEntry(text, synset.pos)
     );
     const isTermList = wholeEntries.every((entry) => entry !== undefined);
     if (isTermList) {

@@ -1,3 +1,4 @@
+import { importDefinitionLinks } from "./definitions/import-definition-links";
 import { importDictionaries } from "./dictionaries/import-dictionaries";
 import { importGcideLabels } from "./gcide/import-gcide-labels";
 import { importParallelText } from "./parallel-text/import-parallel-text";
@@ -13,6 +14,7 @@ export type ImportStep = (packageDirectory: string) => void | Promise<void>;
 export const IMPORT_STEPS: Record<string, ImportStep> = {
   dictionaries: importDictionaries,
   labels: importGcideLabels,
+  "definition-links": importDefinitionLinks,
   "parallel-text": importParallelText,
   translations: importTranslations,
   thesaurus: importThesaurus,

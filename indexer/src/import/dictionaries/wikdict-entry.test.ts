@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { parseWikdictEntry } from "./wikdict-entry";
+import { parseWikdictDefinitions, parseWikdictEntry } from "./wikdict-entry";
 
 function parseTranslations(entry: string): string[][] {
   return parseWikdictEntry(entry).map((sense) => sense.translations);
@@ -26,4 +26,9 @@ test("reads the label that starts a definition", () => {
 
 test("skips a proverb with a comma", () => {
   expect(parseWikdictEntry("easy come, easy go <proverb>\nhelppo\n")).toEqual([]);
+});
+
+test("reads the definitions without translations and numbers", () => {
+  const entry = "light <n>\n1. valo 2.\nradiation\n 3.\na lamp\n2. tuli, liekki\na flame\n";
+  expect(parseWikdictDefinitions(entry)?.definitions).toEqual(["radiation", "a lamp", "a flame"]);
 });

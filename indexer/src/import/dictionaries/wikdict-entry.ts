@@ -1,3 +1,4 @@
+import type { DefinedTerm } from "../definitions/defined-term";
 import { extractLabels } from "../usage-labels";
 import { parseEntryHeader } from "./entry-header";
 import type { RawSense } from "./raw-sense";
@@ -5,6 +6,7 @@ import { removeSenseNumber, splitTerms } from "./term-text";
 
 // A translation line ends in " 2." when a second definition shares its translations.
 const SECOND_DEFINITION_NUMBER = / 2\.$/;
+const DEFINITION_NUMBER_LINE = /^ \d+\.$/;
 const LEADING_PARENTHESES = /^(?:\([^)]*\) ?)*/;
 
 function findTranslationLineIndexes(lines: string[]): number[] {
@@ -34,4 +36,19 @@ export function parseWikdictEntry(entry: string): RawSense[] {
     const labels = extractLabels(LEADING_PARENTHESES.exec(definition)?.[0] ?? "");
     return { ...header, labels, translations: splitTerms(text) };
   });
+}
+
+/** Returns the definitions of a WikDict entry, or null unless it has one headword and a tag. */
+export function parseWikdictDefinitions(entry: string): DefinedTerm | null {
+  const [headerLine, ...lines] = entry.trimEnd().split("\n");
+  const { headwords, pos } = parseEntryHeader(headerLine);
+  if (headwords.length !== 1 || pos === null || lines.length === 0) {
+    return null;
+  }
+  const translationLineIndexes = findTranslationLineIndexes(lines);
+  const definitions = lines.filter(
+    (line, lineIndex) =>
+      !translationLineIndexes.includes(lineIndex) && !DEFINITION_NUMBER_LINE.test(line)
+  );
+  return { term: headwords[0], pos, definitions, synonyms: [] };
 }

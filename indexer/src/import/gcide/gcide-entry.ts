@@ -20,7 +20,7 @@ const POS_BY_TAG: Record<string, PartOfSpeech> = {
   "p. a": "adj",
   adv: "adv",
 };
-const SENSE_NUMBER = /^ {3}\d+\. /m;
+export const SENSE_NUMBER = /^ {3}\d+\. /m;
 // GCIDE's own abbreviation; in other sources "R." is an initial.
 const RARE_MARKER = /\bR\./;
 
@@ -32,7 +32,7 @@ function extractBracketedLabels(text: string): UsageLabel[] {
 }
 
 /** Quotations, notes and phrases follow the definition as paragraphs of their own. */
-function getFirstParagraph(text: string): string {
+export function getFirstParagraph(text: string): string {
   return text.split("\n\n")[0];
 }
 
