@@ -1,3 +1,4 @@
+import type { OffensiveTerms } from "../../lexicon/offensive-terms";
 import { isStopWord } from "../../lexicon/stop-words";
 import type { WordNet, WordSense } from "../../lexicon/wordnet";
 import { getTranslationKey } from "../../translations/translation-key";
@@ -17,6 +18,8 @@ export interface HeadwordProfile {
   key: string;
   /** Empty where the use is unknown. */
   senses: ProfileSense[];
+  /** True for a slur or a profanity, whose translations may be profanities. */
+  isOffensive: boolean;
 }
 
 /** Added to a first sense's tag count, and less to later senses: most senses have no tags. */
@@ -29,7 +32,11 @@ function getSenseWeights(senses: WordSense[]): number[] {
   });
 }
 
-export function buildHeadwordProfile(headword: string, wordNet: WordNet): HeadwordProfile {
+export function buildHeadwordProfile(
+  headword: string,
+  wordNet: WordNet,
+  offensiveTerms: OffensiveTerms
+): HeadwordProfile {
   const key = getTranslationKey(headword);
   // WordNet has only the rare content senses of a function word: "in" is an inch.
   const wordSenses = isStopWord(headword) ? [] : (wordNet.sensesByLemma.get(headword) ?? []);
@@ -40,7 +47,7 @@ export function buildHeadwordProfile(headword: string, wordNet: WordNet): Headwo
     share: weights[index] / totalWeight,
     synonymKeys: synset.members.map(getTranslationKey).filter((memberKey) => memberKey !== key),
   }));
-  return { key, senses };
+  return { key, senses, isOffensive: offensiveTerms.isOffensive(headword) };
 }
 
 /** Returns the share of the headword's use that is in `termClass`. */

@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES } from "@akin/contract";
 
 import { buildReadingsByForm } from "../../lexicon/lemmatizer";
+import { readOffensiveTerms } from "../../lexicon/offensive-terms";
 import { readWordNet } from "../../lexicon/wordnet";
 import { readAlignments } from "../../tables/alignment-table";
 import { type TranslationTable, writeTranslationTable } from "../../tables/translation-table";
@@ -19,7 +20,10 @@ function computeTranslationTable(sources: TranslationSources): TranslationTable 
     [...sources.directLinksByLanguage.values()],
     buildReadingsByForm(wordNet)
   );
-  const profiles = new Map(terms.map((term) => [term, buildHeadwordProfile(term, wordNet)]));
+  const offensiveTerms = readOffensiveTerms();
+  const profiles = new Map(
+    terms.map((term) => [term, buildHeadwordProfile(term, wordNet, offensiveTerms)])
+  );
   const keys = new Set(terms.map(getTranslationKey));
   const translationsByTerm: TranslationTable = new Map();
   for (const language of LANGUAGE_CODES) {

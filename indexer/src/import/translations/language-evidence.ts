@@ -4,6 +4,7 @@ import type { Alignment } from "../../tables/alignment-table";
 import { foldSpelling, transliteratePolishToCzech } from "./cognates";
 import type { DirectLinks, TermClass } from "./direct-links";
 import { indexAlignments, type ParallelTextEvidence } from "./parallel-text-evidence";
+import { readProfanities } from "./profanities";
 import { buildRoutes, countTargetTerms, selectDictionariesTo } from "./routes";
 import { createTermCorrector, type TermCorrector } from "./term-corrections";
 import type { TranslationSources } from "./translation-sources";
@@ -36,6 +37,7 @@ export interface LanguageEvidence {
   relatedTranslations: Map<string, RelatedTranslation[]>;
   /** Null if no source marks the language's common words. */
   commonWords: Set<string> | null;
+  profanities: Set<string>;
 }
 
 function indexForeignTerms(
@@ -131,5 +133,6 @@ export function buildLanguageEvidence(
     foreignTerms: indexForeignTerms(directLinks, triangulations),
     relatedTranslations: language === "cs" ? findPolishTranslations(keys, sources) : new Map(),
     commonWords: language === "ja" ? sources.commonJapaneseWords : null,
+    profanities: readProfanities(language),
   };
 }

@@ -1,34 +1,25 @@
 import path from "node:path";
 
 import type { LanguageCode } from "@akin/contract";
-import { cuss as englishRatings } from "cuss";
-import { cuss as spanishRatings } from "cuss/es";
-import { cuss as frenchRatings } from "cuss/fr";
-import { cuss as italianRatings } from "cuss/it";
-import { cuss as portugueseRatings } from "cuss/pt";
 
 import { DATA_DIRECTORY, readTextTable } from "../../tables/table-file";
 
-/** The rating of a word that is unlikely to have an inoffensive use. */
-const PROFANE_RATING = 2;
-
-const RATINGS_BY_LANGUAGE: Partial<Record<LanguageCode, Record<string, number>>> = {
-  es: spanishRatings,
-  fr: frenchRatings,
-  it: italianRatings,
-  pt: portugueseRatings,
-};
-
-/** Whether `foreign` is a known profanity of `language` and the English `key` is not. */
-export function addsProfanity(key: string, foreign: string, language: LanguageCode): boolean {
-  return (
-    RATINGS_BY_LANGUAGE[language]?.[foreign] === PROFANE_RATING &&
-    englishRatings[key] !== PROFANE_RATING
-  );
+function readTermList(fileName: string, language: LanguageCode): string[] {
+  const rows = readTextTable(path.join(DATA_DIRECTORY, "translations", fileName));
+  return rows.filter(([code]) => code === language).flatMap(([, terms]) => terms.split(", "));
 }
 
 /** Reads the model-labelled terms of `language` that demean a group of people. */
 export function readSlurs(language: LanguageCode): string[] {
-  const rows = readTextTable(path.join(DATA_DIRECTORY, "translations", "slurs.tsv"));
-  return rows.filter(([code]) => code === language).flatMap(([, terms]) => terms.split(", "));
+  return readTermList("slurs.tsv", language);
+}
+
+/** Reads the model-labelled obscene terms of `language`. */
+export function readProfanities(language: LanguageCode): Set<string> {
+  return new Set(readTermList("profanities.tsv", language));
+}
+
+/** Whether `term` or one of its words is in `profanities`. */
+export function containsProfanity(term: string, profanities: Set<string>): boolean {
+  return [term, ...term.split(" ")].some((text) => profanities.has(text));
 }

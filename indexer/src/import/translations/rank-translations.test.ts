@@ -16,6 +16,7 @@ interface Scenario {
   triangulations?: Record<string, string[]>;
   alignments?: Alignment[];
   senses?: ProfileSense[];
+  isOffensive?: boolean;
   commonJapaneseWords?: string[];
 }
 
@@ -28,6 +29,7 @@ function rankScenario(key: string, scenario: Scenario): string[] {
     triangulations = {},
     alignments = [],
     senses = [],
+    isOffensive = false,
   } = scenario;
   const keys = Object.keys(triangulations);
   const intermediateLinks = createLinks(
@@ -51,7 +53,7 @@ function rankScenario(key: string, scenario: Scenario): string[] {
     commonJapaneseWords: new Set(scenario.commonJapaneseWords),
   };
   const evidence = buildLanguageEvidence(language, new Set([key, ...keys]), sources, alignments);
-  return rankTranslations({ key, senses }, evidence);
+  return rankTranslations({ key, senses, isOffensive }, evidence);
 }
 
 const AVOID_LINKS = { avoid: [createLink("fuir"), createLink("éviter")] };
@@ -108,6 +110,38 @@ test("a cognate comes first", () => {
 test("a profanity is omitted for an inoffensive term that has another translation", () => {
   const links = { mess: [createLink("merde"), createLink("désordre")] };
   expect(rankScenario("mess", { links })).toEqual(["désordre"]);
+});
+
+test.each<[LanguageCode, string]>([
+  ["it", "leccaculo"],
+  ["de", "Arschkriecher"],
+  ["fi", "perseennuolija"],
+])(
+  "a profanity in %s is omitted as the sole candidate of an inoffensive term",
+  (language, foreign) => {
+    expect(rankScenario("minion", { language, links: { minion: [createLink(foreign)] } })).toEqual(
+      []
+    );
+  }
+);
+
+test("a phrase that contains a profanity is omitted", () => {
+  expect(rankScenario("lousy", { links: { lousy: [createLink("de merde")] } })).toEqual([]);
+});
+
+test("a profanity translates an offensive term", () => {
+  const links = { shit: [createLink("merde")] };
+  expect(rankScenario("shit", { links, isOffensive: true })).toEqual(["merde"]);
+});
+
+test.each<[LanguageCode, string, string, string]>([
+  ["fr", "slide", "glisser", "déraper"],
+  ["es", "spoon", "cuchara", "cazo"],
+  ["pt", "chicken", "frango", "galeto"],
+])("an ordinary word in %s that is also slang keeps its rank", (language, key, best, other) => {
+  const links = { [key]: [createLink(best), createLink(other, { weight: 0.8 })] };
+  const triangulations = { [key]: [best, other] };
+  expect(rankScenario(key, { language, links, triangulations })).toEqual([best, other]);
 });
 
 test("a common Japanese word comes first", () => {

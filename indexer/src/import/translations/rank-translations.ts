@@ -7,7 +7,7 @@ import type { TermClass } from "./direct-links";
 import { getClassShare, getSynonymShare, type HeadwordProfile } from "./headword-profiles";
 import type { ForeignTerm, LanguageEvidence, RelatedTranslation } from "./language-evidence";
 import { getAlignmentShare, getCorpusCount } from "./parallel-text-evidence";
-import { addsProfanity } from "./profanities";
+import { containsProfanity } from "./profanities";
 import { type ScoredTranslation, selectTranslations } from "./select-translations";
 
 const SUPPORT_WEIGHTS = {
@@ -25,7 +25,6 @@ const CLASS_SHARE_EXPONENT = 0.4;
 const MIN_CLASS_FACTOR = 0.2;
 const UNKNOWN_CLASS_FACTOR = 0.6;
 const UNCOMMON_WORD_FACTOR = 0.55;
-const PROFANITY_FACTOR = 0.3;
 const EXTRA_WORD_PENALTY = 0.25;
 
 /** What all candidates of one headword and language are scored against. */
@@ -99,7 +98,6 @@ function getCommonnessFactor(
   return (
     (registerFactors.length > 0 ? computeMean(registerFactors) : 1) *
     (isUncommon ? UNCOMMON_WORD_FACTOR : 1) *
-    (addsProfanity(profile.key, foreign, evidence.language) ? PROFANITY_FACTOR : 1) *
     (corpusFactor / (1 + EXTRA_WORD_PENALTY * extraWordCount))
   );
 }
@@ -119,7 +117,9 @@ function scoreCandidate(candidate: Candidate, context: ScoringContext): ScoredTr
 
 /** Returns up to `TRANSLATION_LIMIT` translations of the headword of `profile`, best first. */
 export function rankTranslations(profile: HeadwordProfile, evidence: LanguageEvidence): string[] {
-  const candidates = collectCandidates(profile.key, evidence);
+  const candidates = collectCandidates(profile.key, evidence).filter(
+    ({ foreign }) => profile.isOffensive || !containsProfanity(foreign, evidence.profanities)
+  );
   if (candidates.length < 2) {
     return candidates.map(({ foreign }) => foreign);
   }
