@@ -15,6 +15,10 @@ export interface DirectLinks {
   plainEquivalents: SparseMatrix;
   /** The transpose of `plainEquivalents`. */
   markedEquivalents: SparseMatrix;
+  /** Entry by entry: to the terms with which GCIDE and Wiktionary define the entry. */
+  definingTerms: SparseMatrix;
+  /** The transpose of `definingTerms`. */
+  definedTerms: SparseMatrix;
 }
 
 /** A term that more definitions mention ("person", "act") is too generic for reverse links. */
@@ -71,6 +75,15 @@ function addWordNetEvidence(table: EvidenceTable, graph: WordNetGraph, entryId: 
   });
 }
 
+export function addRowEvidence(
+  table: EvidenceTable,
+  matrix: SparseMatrix,
+  entryId: number,
+  column: number
+): void {
+  visitRow(matrix, entryId, (candidateId, weight) => table.add(candidateId, column, weight));
+}
+
 /** Replaces the content of `table` with the direct evidence for `entry`. */
 export function collectDirectEvidence(
   table: EvidenceTable,
@@ -82,12 +95,10 @@ export function collectDirectEvidence(
   addPivotEvidence(table, links.dictionarySenses, entry.id, EVIDENCE.senseListForward);
   addPivotEvidence(table, links.alignedWords, entry.id, EVIDENCE.alignmentForward);
   addWordNetEvidence(table, links.wordNet, entry.id);
-  visitRow(links.plainEquivalents, entry.id, (candidateId, weight) =>
-    table.add(candidateId, EVIDENCE.plainEquivalent, weight)
-  );
-  visitRow(links.markedEquivalents, entry.id, (candidateId, weight) =>
-    table.add(candidateId, EVIDENCE.markedEquivalent, weight)
-  );
+  addRowEvidence(table, links.plainEquivalents, entry.id, EVIDENCE.plainEquivalent);
+  addRowEvidence(table, links.markedEquivalents, entry.id, EVIDENCE.markedEquivalent);
+  addRowEvidence(table, links.definingTerms, entry.id, EVIDENCE.definitionForward);
+  addRowEvidence(table, links.definedTerms, entry.id, EVIDENCE.definitionReverse);
 }
 
 /** The geometric mean of the forward column and the reverse column after it. */
@@ -114,6 +125,8 @@ export function computeDirectStrength(table: EvidenceTable, candidateId: number)
     0.1 * Math.sqrt(table.get(candidateId, EVIDENCE.wordNetForward)) +
     0.25 * table.get(candidateId, EVIDENCE.glossForward) +
     0.1 * table.get(candidateId, EVIDENCE.glossReverse) +
+    0.15 * table.get(candidateId, EVIDENCE.definitionForward) +
+    0.08 * table.get(candidateId, EVIDENCE.definitionReverse) +
     0.5 * table.get(candidateId, EVIDENCE.plainEquivalent) +
     0.15 * table.get(candidateId, EVIDENCE.markedEquivalent)
   );

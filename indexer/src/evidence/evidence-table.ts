@@ -21,8 +21,10 @@ export const EVIDENCE = {
   derivation: 18,
   /** 1 if the two share a synset. */
   sameSynset: 19,
+  definitionForward: 20,
+  definitionReverse: 21,
   /** Bookkeeping for the language counts: identifies the last source and language that linked the pair. */
-  lastLanguage: 20,
+  lastLanguage: 22,
 } as const;
 
 const COLUMN_COUNT = Object.keys(EVIDENCE).length;

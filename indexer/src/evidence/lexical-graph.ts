@@ -1,4 +1,5 @@
 import type { Synset } from "../lexicon/wordnet";
+import { readDefinitionLinks } from "../tables/definition-link-table";
 import { readVectorNeighbors } from "../tables/vector-neighbor-table";
 import { readWordVectors } from "../tables/word-vector-table";
 import type { Lexicon, LinkSources } from "../vocabulary/build-vocabulary";
@@ -8,6 +9,7 @@ import { buildNeighborMatrix } from "./neighbors";
 import { buildPivotGraph } from "./pivot-graph";
 import { type SparseMatrix, transposeMatrix } from "./sparse-matrix";
 import {
+  buildDefinitionMatrix,
   buildEquivalentMatrix,
   buildThesaurusMatrix,
   buildVectorNeighborMatrix,
@@ -39,6 +41,7 @@ export function buildLexicalGraph(lexicon: Lexicon, sources: LinkSources): Lexic
     vocabulary.findEntries(text)
   );
   const plainEquivalents = buildEquivalentMatrix(entries);
+  const definingTerms = buildDefinitionMatrix(readDefinitionLinks(), vocabulary);
   const links: DirectLinks = {
     dictionaryWords: buildPivotGraph(pivots.dictionaryWords, entriesByTerm, entries.length),
     dictionarySenses: buildPivotGraph(pivots.dictionarySenses, entriesByTerm, entries.length),
@@ -46,6 +49,8 @@ export function buildLexicalGraph(lexicon: Lexicon, sources: LinkSources): Lexic
     wordNet: buildWordNetGraph(wordNet, vocabulary, readingsByForm),
     plainEquivalents,
     markedEquivalents: transposeMatrix(plainEquivalents, entries.length),
+    definingTerms,
+    definedTerms: transposeMatrix(definingTerms, entries.length),
   };
   const thesaurus = buildThesaurusMatrix(sources.thesaurus, vocabulary);
   const wordVectors = readWordVectors();

@@ -1,6 +1,7 @@
+import type { DefinitionLinks } from "../tables/definition-link-table";
 import type { ThesaurusLists } from "../tables/thesaurus-table";
 import type { VectorNeighbors } from "../tables/vector-neighbor-table";
-import { raiseToMaximum } from "../utils/collections";
+import { addToTotal, raiseToMaximum } from "../utils/collections";
 import { getOrderWeight } from "../utils/order-weight";
 import type { Entry, Vocabulary } from "../vocabulary/vocabulary";
 import { type SparseMatrix, SparseMatrixBuilder } from "./sparse-matrix";
@@ -15,6 +16,28 @@ export function buildEquivalentMatrix(entries: Entry[]): SparseMatrix {
     }
     builder.addRow(row);
   }
+  return builder.build();
+}
+
+/** Links each entry to the terms that define it, with the weights summed over the dictionaries. */
+export function buildDefinitionMatrix(
+  definitions: DefinitionLinks[],
+  vocabulary: Vocabulary
+): SparseMatrix {
+  const rows = new Map<Entry | undefined, Map<number, number>>();
+  for (const { headword, pos, terms } of definitions) {
+    const entry = vocabulary.findEntry(headword, pos);
+    const row = rows.get(entry) ?? new Map<number, number>();
+    rows.set(entry, row);
+    for (const { text, weight } of terms) {
+      const definingEntry = vocabulary.findEntry(text, pos);
+      if (definingEntry) {
+        addToTotal(row, definingEntry.id, weight);
+      }
+    }
+  }
+  const builder = new SparseMatrixBuilder();
+  vocabulary.entries.forEach((entry) => builder.addRow(rows.get(entry) ?? []));
   return builder.build();
 }
 

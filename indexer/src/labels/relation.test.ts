@@ -37,3 +37,9 @@ test("a very common hypernym is an analogy", () => {
     getRelation(buildScored(move, { acceptance: 0.5, link: { relation: "hypernym" } }), VERB_SENSE)
   ).toBe("analogy");
 });
+
+test("a neighbor of the sense's core terms is a synonym without a WordNet relation", () => {
+  const scored = buildScored(candidate, { acceptance: 0.4, link: { neighborSupport: 0.6 } });
+
+  expect(getRelation(scored, VERB_SENSE)).toBe("synonym");
+});

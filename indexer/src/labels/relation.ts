@@ -14,16 +14,17 @@ const LINK_STRENGTH_WEIGHT = 0.3;
 const MAX_PIVOT_SCORE = 0.3;
 const MIN_SYNONYM_CLOSENESS = 0.65;
 const MIN_SENSE_AFFINITY = 0.1;
+const MIN_SENSE_SUPPORT = 0.35;
 const MIN_CONFIRMING_AFFINITY = 0.18;
 
 /** The confidence that a synonym needs, by what else speaks for it. */
 const MIN_CONFIDENCE = {
-  corroborated: 0.16,
-  uncorroborated: 0.2,
+  corroborated: 0.175,
+  uncorroborated: 0.22,
   /** Translated alike, among things: most neighbors of a thing are other things. */
-  concrete: 0.24,
+  concrete: 0.26,
   /** Only WordNet's hierarchy or similar contexts link two nouns or verbs. */
-  taxonomic: 0.3,
+  taxonomic: 0.33,
 };
 /** A broader term needs this much more. */
 const HYPERNYM_MARGIN = 0.06;
@@ -43,7 +44,7 @@ export function computeConfidence({ candidate, link, acceptance }: ScoredCandida
 }
 
 /** True if a source other than WordNet's hierarchy links the candidate to the headword. */
-export function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
+function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
   return (
     candidate.sharedLanguageCount >= 2 ||
     candidate.isInThesaurus ||
@@ -51,14 +52,19 @@ export function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
   );
 }
 
-function hasPointer({ link }: ScoredCandidate): boolean {
+/** True if WordNet relates the candidate directly to the sense. */
+export function hasPointer({ link }: ScoredCandidate): boolean {
   return link.relation !== null && link.relation !== "sibling";
 }
 
 /** True if the candidate resembles this sense, and not only the headword. */
-export function matchesSense(scored: ScoredCandidate): boolean {
+function matchesSense(scored: ScoredCandidate): boolean {
+  const { neighborAffinity, neighborSupport, relativeCloseness } = scored.link;
   return (
-    scored.isListed || hasPointer(scored) || scored.link.neighborAffinity >= MIN_SENSE_AFFINITY
+    hasPointer(scored) ||
+    neighborAffinity >= MIN_SENSE_AFFINITY ||
+    // WordNet relates few terms to some senses, above all to those of adverbs.
+    (neighborSupport >= MIN_SENSE_SUPPORT && relativeCloseness === 1)
   );
 }
 

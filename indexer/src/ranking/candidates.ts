@@ -1,4 +1,8 @@
-import { collectDirectEvidence, computeDirectStrength } from "../evidence/direct-evidence";
+import {
+  addRowEvidence,
+  collectDirectEvidence,
+  computeDirectStrength,
+} from "../evidence/direct-evidence";
 import { EVIDENCE, EvidenceTable } from "../evidence/evidence-table";
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import { computeRowDotProduct, SparseAccumulator, visitRow } from "../evidence/sparse-matrix";
@@ -16,6 +20,8 @@ export interface Candidate {
   isInThesaurus: boolean;
   /** True if the register lexicon gives the headword as a plain equivalent of the candidate. */
   isMarkedEquivalent: boolean;
+  /** How directly GCIDE and Wiktionary define either term with the other: 1 for a paraphrase. */
+  definitionWeight: number;
   neighborCosine: number;
   thesaurusCosine: number;
   /** Null if either term has no word vector. */
@@ -82,7 +88,8 @@ export class CandidateFinder {
   findCandidates(headword: Entry): Candidate[] {
     const { entries } = this.graph;
     collectDirectEvidence(this.evidence, this.graph.links, headword);
-    this.addListedEvidence(headword);
+    addRowEvidence(this.evidence, this.graph.thesaurus, headword.id, EVIDENCE.thesaurus);
+    addRowEvidence(this.evidence, this.graph.vectorNeighbors, headword.id, EVIDENCE.vectorNeighbor);
     if (!isRareNoun(headword)) {
       this.addSecondOrderEvidence(headword);
     }
@@ -109,15 +116,6 @@ export class CandidateFinder {
       .filter(isPlausible)
       .sort((first, second) => second.priority - first.priority)
       .slice(0, limit);
-  }
-
-  private addListedEvidence(headword: Entry): void {
-    visitRow(this.graph.thesaurus, headword.id, (id) =>
-      this.evidence.set(id, EVIDENCE.thesaurus, 1)
-    );
-    visitRow(this.graph.vectorNeighbors, headword.id, (id, weight) =>
-      this.evidence.set(id, EVIDENCE.vectorNeighbor, weight)
-    );
   }
 
   /** Links the neighbors of the headword's neighbors. */
@@ -180,6 +178,9 @@ export class CandidateFinder {
       sharedLanguageCount: this.evidence.get(entry.id, EVIDENCE.dictionaryLanguages),
       isInThesaurus: this.evidence.get(entry.id, EVIDENCE.thesaurus) > 0,
       isMarkedEquivalent: this.evidence.get(entry.id, EVIDENCE.markedEquivalent) > 0,
+      definitionWeight:
+        this.evidence.get(entry.id, EVIDENCE.definitionForward) +
+        this.evidence.get(entry.id, EVIDENCE.definitionReverse),
       neighborCosine,
       thesaurusCosine,
       vectorCosine,

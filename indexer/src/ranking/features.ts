@@ -1,4 +1,5 @@
 import { EVIDENCE, type EvidenceTable } from "../evidence/evidence-table";
+import type { SynsetRelation } from "../evidence/wordnet-graph";
 import type { SenseLink } from "../senses/sense-profiles";
 import type { Entry } from "../vocabulary/vocabulary";
 import type { Candidate } from "./candidates";
@@ -6,7 +7,9 @@ import type { Candidate } from "./candidates";
 export const FEATURE_FAMILIES = [
   "dictionaries",
   "parallelText",
+  "wordNet",
   "glosses",
+  "definitions",
   "neighbors",
   "priority",
   "thesaurus",
@@ -72,6 +75,13 @@ function computeCommonPrefixShare(first: string, second: string): number {
 const createPairFeature = createFeature<Pair>;
 const createSenseFeature = createFeature<SenseLink>;
 
+/** The feature is higher if the candidate mostly has the related sense. */
+function createRelationFeature(name: string, relations: SynsetRelation[]): Feature<SenseLink> {
+  return createSenseFeature(name, "wordNet", ({ relation, relatedSenseProbability }) =>
+    relation !== null && relations.includes(relation) ? 0.5 + relatedSenseProbability : 0
+  );
+}
+
 export const PAIR_FEATURES: Feature<Pair>[] = [
   // P(candidate | headword) through a foreign word, summed over languages; the same in reverse;
   // and the number of languages that link the two.
@@ -89,6 +99,9 @@ export const PAIR_FEATURES: Feature<Pair>[] = [
   // The candidate in the headword's definitions, and the headword in the candidate's.
   createEvidenceFeature("glossForward", "glosses"),
   createEvidenceFeature("glossReverse", "glosses"),
+  // The same for the definitions of GCIDE and Wiktionary.
+  createEvidenceFeature("definitionForward", "definitions", Math.sqrt),
+  createEvidenceFeature("definitionReverse", "definitions", Math.sqrt),
   // Paths through a common neighbor, and the overlap of the two neighbor lists.
   createEvidenceFeature("secondOrder", "neighbors"),
   createPairFeature("neighborCosine", "neighbors", ({ candidate }) =>
@@ -156,6 +169,14 @@ export const SENSE_FEATURES: Feature<SenseLink>[] = [
   createSenseFeature("sensePivotScore", "senses", (link) =>
     compressProbability(5 * link.pivotScore)
   ),
+  createSenseFeature("thesaurusSupport", "thesaurus", (link) => link.thesaurusSupport),
+  createSenseFeature("neighborSupport", "neighbors", (link) => link.neighborSupport),
+  createSenseFeature("categoryShare", "wordNet", (link) => link.categoryShare),
+  createSenseFeature("transitivityShare", "wordNet", (link) => link.transitivityShare),
+  createRelationFeature("isSameSynset", ["same"]),
+  createRelationFeature("isSimilarOrNarrower", ["similar", "hyponym"]),
+  createRelationFeature("isBroader", ["hypernym"]),
+  createRelationFeature("isSibling", ["sibling"]),
 ];
 
 export const FEATURES = [...PAIR_FEATURES, ...SENSE_FEATURES];

@@ -3,6 +3,7 @@ import { distributeOverSenses } from "../senses/sense-distribution";
 import { type SenseProfile, SenseProfiler } from "../senses/sense-profiles";
 import { findMissingSeeds } from "../senses/missing-senses";
 import { findSenseSeeds, type SenseSeed } from "../senses/sense-seeds";
+import { assignSupport } from "../senses/sense-support";
 import type { Entry } from "../vocabulary/vocabulary";
 import { type Candidate, CandidateFinder } from "./candidates";
 import { FEATURES, PAIR_FEATURES, SENSE_FEATURES } from "./features";
@@ -59,6 +60,7 @@ export class HeadwordAnalyzer {
     profiles.push(...findMissingSeeds(this.graph, candidates, profiles).map(buildProfile));
     const { dictionaryWords } = this.graph.links;
     distributeOverSenses(profiles, candidates, candidateIndexes, dictionaryWords, headword.id);
+    profiles.forEach((profile) => assignSupport(this.graph, profile, candidates, candidateIndexes));
     const rows = selectRows(profiles, candidates.length);
     const features = this.computeFeatures({ headword, candidates, profiles, rows });
     return { headword, candidates, profiles, rows, features };

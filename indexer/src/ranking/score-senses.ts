@@ -12,6 +12,8 @@ export interface ScoredCandidate {
   isListed: boolean;
   /** The predicted share of people who accept the candidate as a replacement. */
   acceptance: number;
+  /** The predicted share of people who think of the candidate as a replacement. */
+  recall: number;
   /** Orders the candidates of a sense: how readily it comes to mind, and how well it fits. */
   fit: number;
 }
@@ -23,7 +25,7 @@ export interface ScoredSense {
   candidates: ScoredCandidate[];
 }
 
-const ACCEPTANCE_EXPONENT = 0.4;
+const ACCEPTANCE_EXPONENT = 0.3;
 
 function isListedSynonym(candidate: Candidate, link: SenseLink, seed: SenseSeed): boolean {
   return (
@@ -51,6 +53,7 @@ export function scoreSenses(analysis: HeadwordAnalysis, network: Network): Score
       link: links[candidateIndex],
       isListed: isListedSynonym(candidate, links[candidateIndex], seed),
       acceptance,
+      recall,
       fit: recall ** (1 - ACCEPTANCE_EXPONENT) * acceptance ** ACCEPTANCE_EXPONENT,
     });
   });

@@ -1,12 +1,28 @@
-import { computeConfidence, isCorroborated, matchesSense } from "../labels/relation";
 import type { ScoredCandidate } from "../ranking/score-senses";
+import { getZipf } from "../vocabulary/entry-frequencies";
 
-const MIN_CONFIDENCE = { corroborated: 0.12, uncorroborated: 0.18 };
-/** The fit times the probability of the meaning: how often a writer would pick the term. */
-const MIN_EXPECTED_FIT = { matchingSense: 0.005, other: 0.007 };
-/** Below both affinities, a term belongs to another meaning of the headword. */
-const MIN_VECTOR_AFFINITY = 0.2;
-const MIN_NEIGHBOR_AFFINITY = 0.03;
+/** Either value alone lists an analogy, and so do shares of the two that sum to 1. */
+const SUFFICIENT_RELATEDNESS = 0.18;
+const SUFFICIENT_EXPECTED_RECALL = 0.005;
+/** Below this, a term only occurs in the same contexts as the headword: "professor" for "biology". */
+const MIN_RELATEDNESS = 0.03;
+
+/** These keep a term that one source lacks from scoring 0. */
+const NEIGHBOR_SMOOTHING = 0.02;
+const THESAURUS_SMOOTHING = 0.3;
+/** Each Zipf unit above `SPECIFIC_ZIPF` multiplies by this, since frequent words link to everything. */
+const FREQUENCY_DISCOUNT = 0.7;
+const SPECIFIC_ZIPF = 3;
+
+/** How far the ranker, the neighbors and the thesaurus agree that a term is close to the sense. */
+export function computeRelatedness({ candidate, link, acceptance }: ScoredCandidate): number {
+  return Math.sqrt(
+    acceptance *
+      Math.sqrt(NEIGHBOR_SMOOTHING + candidate.neighborCosine) *
+      (THESAURUS_SMOOTHING + link.thesaurusSupport) *
+      FREQUENCY_DISCOUNT ** Math.max(0, getZipf(candidate.entry) - SPECIFIC_ZIPF)
+  );
+}
 
 /** True for a compound that only WordNet's taxonomy links: "lancet window", "graminaceous plant". */
 function isTaxonomicCompound({ candidate }: ScoredCandidate): boolean {
@@ -14,21 +30,12 @@ function isTaxonomicCompound({ candidate }: ScoredCandidate): boolean {
   return entry.pos === "noun" && entry.words.length > 1 && sharedLanguageCount === 0;
 }
 
-/** `mainProbability` is that of the candidate's meaning if it is a main one, and otherwise 0. */
-export function isUsefulAnalogy(scored: ScoredCandidate, mainProbability: number): boolean {
-  if (isTaxonomicCompound(scored)) {
-    return false;
-  }
-  const expectedFit = scored.fit * mainProbability;
-  if (matchesSense(scored)) {
-    const minConfidence =
-      MIN_CONFIDENCE[isCorroborated(scored) ? "corroborated" : "uncorroborated"];
-    return (
-      expectedFit >= MIN_EXPECTED_FIT.matchingSense || computeConfidence(scored) >= minConfidence
-    );
-  }
-  const { vectorAffinity, neighborAffinity } = scored.link;
-  const isOnTopic =
-    vectorAffinity >= MIN_VECTOR_AFFINITY || neighborAffinity >= MIN_NEIGHBOR_AFFINITY;
-  return isOnTopic && expectedFit >= MIN_EXPECTED_FIT.other;
+/** An analogy is useful if it is closely related, or loosely related and often thought of. */
+export function isUsefulAnalogy(scored: ScoredCandidate, expectedRecall: number): boolean {
+  const relatedness = computeRelatedness(scored);
+  return (
+    relatedness >= MIN_RELATEDNESS &&
+    relatedness / SUFFICIENT_RELATEDNESS + expectedRecall / SUFFICIENT_EXPECTED_RECALL >= 1 &&
+    !isTaxonomicCompound(scored)
+  );
 }

@@ -16,3 +16,18 @@ test("an ineligible row moves below the fifth row", () => {
 test("an ineligible row leaves a list that has no rows below the bold ones", () => {
   expect(demote(["x", "a", "b"])).toEqual(["a", "b"]);
 });
+
+test("demoted rows keep distinct fits", () => {
+  const { terms } = buildGroup("", ["x", "x", "x", "a", "b", "c", "d", "e"]);
+
+  const fits = demoteIneligibleRows(terms, ({ term }) => term !== "x").map(({ fit }) => fit);
+
+  expect(new Set(fits).size).toBe(terms.length);
+});
+
+test("a second demotion changes nothing", () => {
+  const mayBeBold = ({ term }) => term !== "x";
+  const rows = demoteIneligibleRows(buildGroup("", [..."xabcde"]).terms, mayBeBold);
+
+  expect(demoteIneligibleRows(rows, mayBeBold)).toEqual(rows);
+});

@@ -16,12 +16,17 @@ export function demoteIneligibleRows<Row extends { fit: number }>(
   rows: Row[],
   mayBeBold: (row: Row) => boolean
 ): Row[] {
-  const eligibleRows = rows.filter(mayBeBold);
-  if (eligibleRows.length === rows.length || eligibleRows.length < BOLD_ROW_COUNT) {
-    return eligibleRows;
+  const boldRows = rows.filter(mayBeBold).slice(0, BOLD_ROW_COUNT);
+  if (boldRows.length < BOLD_ROW_COUNT) {
+    return boldRows;
   }
-  const maxFit = DEMOTION_FACTOR * eligibleRows[BOLD_ROW_COUNT - 1].fit;
-  return rows
-    .map((row) => (mayBeBold(row) || row.fit <= maxFit ? row : { ...row, fit: maxFit }))
-    .sort(compareByFit);
+  const maxIneligibleFit = DEMOTION_FACTOR * boldRows[BOLD_ROW_COUNT - 1].fit;
+  if (rows.every((row) => row.fit <= maxIneligibleFit || mayBeBold(row))) {
+    return rows;
+  }
+  // The fits keep their ranks while the rows move, so that no demoted rows tie.
+  return [...boldRows, ...rows.filter((row) => !boldRows.includes(row))].map((row, rank) => ({
+    ...row,
+    fit: rows[rank].fit * (rank < BOLD_ROW_COUNT ? 1 : DEMOTION_FACTOR),
+  }));
 }

@@ -1,6 +1,9 @@
+import type { Relation } from "@akin/contract";
+
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import type { OffensiveTerms } from "../lexicon/offensive-terms";
 import { findSynsetUsage } from "../lexicon/synset-usage";
+import { getRelatedSynsets, POINTER_SYMBOLS } from "../lexicon/wordnet";
 import type { HeadwordAnalysis } from "../ranking/headword-analyzer";
 import type { ScoredCandidate } from "../ranking/score-senses";
 import type { SenseSeed } from "../senses/sense-seeds";
@@ -9,7 +12,11 @@ import { findSynonymAntonyms, isContrastingTerm, OppositeDetector } from "./oppo
 import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } from "./word-forms";
 
 /** `seeds` are the senses of the group that would list the candidate. */
-export type ExclusionTest = (scored: ScoredCandidate, seeds: SenseSeed[]) => boolean;
+export type ExclusionTest = (
+  scored: ScoredCandidate,
+  seeds: SenseSeed[],
+  relation: Relation
+) => boolean;
 
 const MIN_CLASS_SHARE = 0.1;
 const PERSON_CATEGORY_NUMBER = 18;
@@ -19,6 +26,8 @@ function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
   return (
     candidate.entry.classShare < MIN_CLASS_SHARE &&
     link.relation === null &&
+    !candidate.isInThesaurus &&
+    candidate.definitionWeight === 0 &&
     candidate.sharedLanguageCount < 2
   );
 }
@@ -51,10 +60,11 @@ export class ExclusionRules {
     );
     const truncatedVerbs = findTruncatedVerbs(candidates);
     const synonymAntonyms = findSynonymAntonyms(candidates);
-    return (scored, seeds) => {
+    return (scored, seeds, relation) => {
       const { entry } = scored.candidate;
       const isAlwaysExcluded =
         this.isOffensive(headword, scored, seeds) ||
+        (relation === "analogy" && this.isUnpromptedProfanity(headword, entry)) ||
         headword.antonyms.includes(entry.term) ||
         (headword.pos === "verb" && isPartOf(entry, headword)) ||
         areInflections(headword, entry) ||
@@ -76,6 +86,29 @@ export class ExclusionRules {
     };
   }
 
+  private isUnpromptedProfanity(headword: Entry, entry: Entry): boolean {
+    return (
+      this.offensiveTerms.isProfanity(entry.term) && !this.offensiveTerms.isProfanity(headword.term)
+    );
+  }
+
+  /** A kind of person demeans wherever the broader term for it does. */
+  private isDemeaning(headword: Entry, entry: Entry, seeds: SenseSeed[]): boolean {
+    const broaderTerms =
+      isPersonSense(seeds) && entry.senses.length > 0
+        ? getRelatedSynsets(
+            this.graph.synsets,
+            entry.senses[0].synset,
+            POINTER_SYMBOLS.hypernym
+          ).flatMap(({ members }) => members)
+        : [];
+    return [entry.term, ...broaderTerms].some(
+      (term) =>
+        this.offensiveTerms.isDemeaningFor(term, [headword.term]) ||
+        seeds.some(({ synset }) => this.offensiveTerms.isDemeaningFor(term, synset.members))
+    );
+  }
+
   private isOffensive(
     headword: Entry,
     { candidate, link }: ScoredCandidate,
@@ -85,8 +118,7 @@ export class ExclusionRules {
     const { term } = candidate.entry;
     return (
       this.offensiveTerms.isSlur(term) ||
-      this.offensiveTerms.isDemeaningFor(term, [headword.term]) ||
-      seeds.some(({ synset }) => this.offensiveTerms.isDemeaningFor(term, synset.members)) ||
+      this.isDemeaning(headword, candidate.entry, seeds) ||
       (link.relatedSynsetId >= 0 &&
         findSynsetUsage(synsets, synsets[link.relatedSynsetId], term) === "offensive")
     );

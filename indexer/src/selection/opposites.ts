@@ -61,7 +61,8 @@ export function isContrastingTerm(
 ): boolean {
   const isPeer =
     (link.relation === null || link.relation === "sibling") &&
-    link.glossWeight < GLOSS_WEIGHTS.genus;
+    link.glossWeight < GLOSS_WEIGHTS.genus &&
+    candidate.definitionWeight === 0;
   const areWidelyTranslated =
     Math.min(headword.languageCount, candidate.entry.languageCount) >= MIN_CONTRAST_LANGUAGE_COUNT;
   return (

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { OffensiveTerms } from "../lexicon/offensive-terms";
 import { buildGroup, listTerms } from "../testing/builders";
-import { removeTermsWithoutResults, selectGroups } from "./select-groups";
+import { finalizeGroups, selectGroups } from "./select-groups";
 
 function prune(termsByHeadword) {
   const groups = new Map(
@@ -11,8 +11,9 @@ function prune(termsByHeadword) {
       [buildGroup(headword, terms)],
     ])
   );
-  removeTermsWithoutResults(
+  finalizeGroups(
     groups,
+    [],
     new OffensiveTerms([
       ["damn", "profanity"],
       ["shit", "profanity"],

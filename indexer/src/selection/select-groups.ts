@@ -10,45 +10,32 @@ const MAX_GROUP_COUNT = 12;
 /** A meaning with this share of the headword's use keeps its group however few terms it has. */
 const MAIN_MEANING_SHARE = 0.25;
 
-function demoteProfanities(
-  headword: string,
-  terms: GroupTerm[],
-  offensiveTerms: OffensiveTerms
-): GroupTerm[] {
-  return offensiveTerms.isProfanity(headword)
-    ? terms
-    : demoteIneligibleRows(terms, ({ term }) => !offensiveTerms.isProfanity(term));
+function demoteProfanities(group: SenseGroup, offensiveTerms: OffensiveTerms): void {
+  if (!offensiveTerms.isProfanity(group.headword)) {
+    group.terms = demoteIneligibleRows(
+      group.terms,
+      ({ term }) => !offensiveTerms.isProfanity(term)
+    );
+  }
 }
 
 /** Removes suggestions that have no results themselves, until every remaining one has. */
-export function removeTermsWithoutResults(
-  groups: SenseGroups,
-  offensiveTerms: OffensiveTerms
-): void {
-  let removedTerms: Set<string> | undefined;
+function removeTermsWithoutResults(groups: SenseGroups, offensiveTerms: OffensiveTerms): void {
+  const hasResults = ({ term }: GroupTerm): boolean => groups.has(term);
+  let previousSize: number;
   do {
-    // After the first pass, only a term that the last pass removed can lack results.
-    const lastRemovedTerms = removedTerms;
-    const lacksResults = ({ term }: GroupTerm): boolean =>
-      lastRemovedTerms?.has(term) ?? !groups.has(term);
-    removedTerms = new Set();
+    previousSize = groups.size;
     for (const [headword, headwordGroups] of groups) {
-      for (const group of headwordGroups) {
-        if (!lastRemovedTerms || group.terms.some(lacksResults)) {
-          // A removal can lift a profanity into the bold rows, and a demotion can empty a group.
-          group.terms = demoteProfanities(
-            headword,
-            group.terms.filter((term) => !lacksResults(term)),
-            offensiveTerms
-          );
-        }
+      for (const group of headwordGroups.filter(({ terms }) => !terms.every(hasResults))) {
+        group.terms = group.terms.filter(hasResults);
+        // A removal can lift a profanity into the bold rows.
+        demoteProfanities(group, offensiveTerms);
       }
       if (headwordGroups.every((group) => group.terms.length === 0)) {
         groups.delete(headword);
-        removedTerms.add(headword);
       }
     }
-  } while (removedTerms.size > 0);
+  } while (groups.size < previousSize);
 }
 
 /** Returns the groups of one headword that are worth a section, the most used first. */
@@ -71,6 +58,7 @@ export function finalizeGroups(
   offensiveTerms: OffensiveTerms
 ): void {
   addFunctionWordGroups(groups, functionWordSets);
+  [...groups.values()].flat().forEach((group) => demoteProfanities(group, offensiveTerms));
   removeTermsWithoutResults(groups, offensiveTerms);
   for (const [headword, headwordGroups] of groups) {
     groups.set(headword, selectGroups(headwordGroups));

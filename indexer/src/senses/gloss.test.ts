@@ -28,3 +28,16 @@ test("a long clause ends before a subordinate part", () => {
 
   expect(formatGloss(definition)).toBe("A formal recommendation by a former employer");
 });
+
+test("an aside between dashes is removed", () => {
+  expect(formatGloss("all the traits--mental and physical--of a person")).toBe(
+    "All the traits of a person"
+  );
+});
+
+test("a long clause does not end with a participle that needs its complement", () => {
+  const definition =
+    "plants with sword-shaped leaves and erect stalks bearing bright-colored flowers composed of three petals";
+
+  expect(formatGloss(definition)).toBe("Plants with sword-shaped leaves");
+});

@@ -8,12 +8,16 @@ const MAX_LENGTH = 90;
 const BREAK_PATTERNS = [
   /,? (?:especially|usually|typically|often|such as|as (?:in|of|by|if|when|for|from|with)|e\.g\.|particularly|including|together with|but) /g,
   /,? (?:that|which|who|where|when|so that|in order to|in which|by which|used|consisting|having|characterized|resulting|containing) /g,
-  /(?<!ed|ing) (?:with|by|for|in|from|on|at) /g,
-  /,? (?:and|or|of) |, /g,
+  /(?<!ed|ing) (?:with|by|for|in|from|on|at|during) /g,
+  /,? (?:and|or|to) |, /g,
+  / of /g,
 ];
 
-function endsWithContentWord(text: string): boolean {
-  return !isStopWord(text.slice(text.lastIndexOf(" ") + 1));
+/** These endings announce more: "the force", "flowers composed", "by which alternating current". */
+const OPEN_ENDING = /(?:\b(?:to|of all|between) the \w+|[^e]ed|s \w+ing|\bwhich(?: \S+){1,2})$/;
+
+function isCompletePhrase(text: string): boolean {
+  return !isStopWord(text.slice(text.lastIndexOf(" ") + 1)) && !OPEN_ENDING.test(text);
 }
 
 function shortenClause(clause: string): string {
@@ -24,7 +28,7 @@ function shortenClause(clause: string): string {
     const shortened = Array.from(clause.matchAll(pattern), (match) =>
       clause.slice(0, match.index)
     ).findLast(
-      (text) => text.length >= MIN_LENGTH && text.length <= MAX_LENGTH && endsWithContentWord(text)
+      (text) => text.length >= MIN_LENGTH && text.length <= MAX_LENGTH && isCompletePhrase(text)
     );
     if (shortened !== undefined) {
       return shortened;
@@ -40,6 +44,7 @@ function splitClauses(definition: string): string[] {
     .replace(/^(\w+) \(([^(),]{1,30})\)$/, "$1 $2")
     .replace(/\([^()]*\)/g, "")
     .replace(/\([^()]*\)?|\)/g, "")
+    .replace(/--[^;]*--/, " ")
     .replace(/`([^']*)'/g, "‘$1’")
     .replace(/\s+/g, " ")
     .replace(/ ([,;])/g, "$1")

@@ -95,9 +95,8 @@ function combineSenses(senses: ScoredSense[]): SenseCluster {
     const best = findMaximum(list, ({ scored, share }) => scored.fit * share ** 0.25)!;
     const meanFit = computeSum(list.map(({ scored, share }) => scored.fit * share));
     return {
-      candidate: best.scored.candidate,
-      link: best.scored.link,
-      acceptance: best.scored.acceptance,
+      ...best.scored,
+      recall: computeSum(list.map(({ scored, share }) => scored.recall * share)),
       isListed: list.some(({ scored }) => scored.isListed),
       fit: (meanFit + best.scored.fit * best.share ** 0.25) / 2,
     };

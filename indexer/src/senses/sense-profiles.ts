@@ -7,6 +7,7 @@ import {
   normalizeVector,
 } from "../evidence/word-vectors";
 import {
+  computeAgreement,
   RELATION_WEIGHTS,
   type SynsetRelation,
   visitRelatedSynsets,
@@ -39,6 +40,14 @@ export interface SenseLink {
   relativeCloseness: number;
   /** P(candidate | headword in this sense), through the dictionary pivots of this sense. */
   pivotScore: number;
+  /** The share of the sense's core terms that the thesaurus lists with the candidate. */
+  thesaurusSupport: number;
+  /** The share of the sense's core terms that have the candidate as a neighbor. */
+  neighborSupport: number;
+  /** The share of the candidate's uses that WordNet files in the sense's category, such as foods. */
+  categoryShare: number;
+  /** The share of the candidate's uses that take an object if the sense does, and none otherwise. */
+  transitivityShare: number;
 }
 
 export interface SenseProfile {
@@ -66,6 +75,10 @@ export function createLink(): SenseLink {
     isLikeliestSense: false,
     relativeCloseness: 0,
     pivotScore: 0,
+    thesaurusSupport: 0,
+    neighborSupport: 0,
+    categoryShare: 0,
+    transitivityShare: 0,
   };
 }
 
@@ -115,6 +128,7 @@ export class SenseProfiler {
     });
 
     const { neighbors, entryVectors } = this.graph;
+    const { wordNet } = this.graph.links;
     const { senseVector } = this;
     senseVector.set(getVector(this.graph.glossVectors, seed.synset.id));
     this.senseNeighbors.clear();
@@ -134,6 +148,13 @@ export class SenseProfiler {
       links[index].neighborAffinity =
         computeRowDotProduct(neighbors, entry.id, this.senseNeighbors.values) / norm;
       links[index].vectorAffinity = computeDotProduct(entryVectors, entry.id, senseVector);
+      links[index].categoryShare = computeAgreement(wordNet, entry, seed.synset, "categoryNumber");
+      links[index].transitivityShare = computeAgreement(
+        wordNet,
+        entry,
+        seed.synset,
+        "isTransitive"
+      );
     });
     return { seed, probability: 0, links };
   }

@@ -11,6 +11,7 @@ export function buildSynset(overrides: Partial<Synset> = {}): Synset {
     offset: 0,
     pos: "verb",
     categoryNumber: 30,
+    isTransitive: false,
     members: [],
     definition: "",
     examples: [],
@@ -30,6 +31,7 @@ export function buildCandidate(entry: Entry, overrides: Partial<Candidate> = {})
     sharedLanguageCount: 0,
     isInThesaurus: false,
     isMarkedEquivalent: false,
+    definitionWeight: 0,
     neighborCosine: 0,
     thesaurusCosine: 0,
     vectorCosine: null,
@@ -43,7 +45,7 @@ export function buildScored(
   overrides: Partial<Omit<ScoredCandidate, "link">> & { link?: Partial<SenseLink> } = {}
 ): ScoredCandidate {
   const link = { ...createLink(), relativeCloseness: 1, ...overrides.link };
-  return { candidate, isListed: false, acceptance: 0, fit: 0.1, ...overrides, link };
+  return { candidate, isListed: false, acceptance: 0, recall: 0, fit: 0.1, ...overrides, link };
 }
 
 /** `terms` get descending fits. */

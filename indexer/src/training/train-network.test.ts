@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { OUTPUT_COUNT, OUTPUTS, predictRows } from "../ranking/network";
-import { inferSensePosterior } from "./latent-sense-loss";
+import { computeLogitGradients, inferSensePosterior } from "./latent-sense-loss";
 import { trainNetwork } from "./train-network";
 
 /** One sense and two candidates. Only the first has feature 0 and votes; feature 1 is popularity. */
@@ -58,4 +58,12 @@ test("a sentence is attributed to the sense that predicts its substitutes", () =
   );
 
   expect(firstSense).toBeGreaterThan(0.9);
+});
+
+test("a wrong order costs more recall gradient than a wrong scale", () => {
+  const example = buildExample(OUTPUTS.recall);
+  const computeGradient = (first, second) =>
+    computeLogitGradients(example, Float32Array.of(first, 0, second, 0))[OUTPUTS.recall];
+
+  expect(computeGradient(0.25, 0.25)).toBeLessThan(computeGradient(0.25, 0));
 });

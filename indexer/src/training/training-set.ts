@@ -39,7 +39,7 @@ function labelRecall(terms: string[], contexts: Votes[]): LabelledContext[] {
   return contexts.map((votes) => ({
     output: OUTPUTS.recall,
     // Quality is measured by lemma, so a lemma's weight grows slower than its sentence count.
-    weight: contexts.length ** -0.6,
+    weight: contexts.length ** -0.7,
     successCounts: Float32Array.from(terms, (term) =>
       Math.min(RECALL_TRIAL_COUNT, votes.get(term) ?? 0)
     ),

@@ -1,6 +1,7 @@
 import { readLexiconFile, splitTermList } from "../lexicon/lexicon-file";
+import { isStopWord } from "../lexicon/stop-words";
 import { POINTER_SYMBOLS, type WordNet } from "../lexicon/wordnet";
-import type { Vocabulary } from "./vocabulary";
+import type { Entry, Vocabulary } from "./vocabulary";
 
 function listWordNetPairs({ synsets }: WordNet): [string, string][] {
   return synsets.flatMap(({ members, pointers }) =>
@@ -19,6 +20,17 @@ function readLexiconPairs(): [string, string][] {
   );
 }
 
+/** Returns the phrases that differ from `phrase` in one opposite word: "southern lights" for "northern lights". */
+export function findOppositePhrases(vocabulary: Vocabulary, phrase: Entry): string[] {
+  const words = phrase.term.split(" ");
+  return words.flatMap((word, index) =>
+    // Opposite particles can mean the same: "slow down" and "slow up".
+    (isStopWord(word) ? [] : (vocabulary.findEntries(word).at(0)?.antonyms ?? []))
+      .map((antonym) => words.with(index, antonym).join(" "))
+      .filter((term) => vocabulary.findEntry(term, phrase.pos))
+  );
+}
+
 /** Gives each entry the opposites of its term, from WordNet and from the model-labelled lexicon. */
 export function assignAntonyms(vocabulary: Vocabulary, wordNet: WordNet): void {
   for (const pair of [...listWordNetPairs(wordNet), ...readLexiconPairs()]) {
@@ -27,5 +39,8 @@ export function assignAntonyms(vocabulary: Vocabulary, wordNet: WordNet): void {
     );
     firstEntries.forEach((entry) => entry.antonyms.push(...secondEntries.map(({ term }) => term)));
     secondEntries.forEach((entry) => entry.antonyms.push(...firstEntries.map(({ term }) => term)));
+  }
+  for (const phrase of vocabulary.entries.filter(({ term }) => term.includes(" "))) {
+    phrase.antonyms.push(...findOppositePhrases(vocabulary, phrase));
   }
 }

@@ -32,6 +32,12 @@ describe("admitTerm", () => {
 
     expect(admit("avoided", { languageCount: 5, readings })).toBe("rejected");
   });
+
+  test("a gerund that many languages list as a noun is suggestible", () => {
+    const readings = [{ lemma: "restructure", pos: "verb", tagCount: 1 }];
+
+    expect(admit("restructuring", { pos: "noun", languageCount: 5, readings })).toBe("suggestible");
+  });
 });
 
 describe("resolveSpelling", () => {

@@ -9,6 +9,8 @@ import type { SourceTerm } from "./source-terms";
 import type { Entry, Vocabulary } from "./vocabulary";
 
 const MAX_WORD_COUNT = 7;
+const VERB_FORM_SUFFIXES: Partial<Record<WordClass, RegExp>> = { noun: /ing$/, adj: /(?:ed|ing)$/ };
+const MIN_VERB_FORM_LANGUAGE_COUNT = 4;
 
 type Admission = "suggestible" | "lookup_only" | "rejected";
 
@@ -37,7 +39,21 @@ function countLanguages(sources: PivotSources, pos: WordClass): Uint8Array {
   return counts;
 }
 
-function admitWord({ term, languageCount, isInThesaurus }: Attestation): Admission {
+/** True for a verb form that is also a word of its own: "restructuring", "acclaimed". */
+function isLexicalizedVerbForm({ term, pos, languageCount }: Attestation): boolean {
+  const hasSuffix = VERB_FORM_SUFFIXES[pos]?.test(term.text) ?? false;
+  return (
+    hasSuffix &&
+    languageCount >= MIN_VERB_FORM_LANGUAGE_COUNT &&
+    term.readings.every((reading) => reading.pos === "verb" && reading.lemma !== term.text)
+  );
+}
+
+function admitWord(attestation: Attestation): Admission {
+  const { term, languageCount, isInThesaurus } = attestation;
+  if (isLexicalizedVerbForm(attestation)) {
+    return "suggestible";
+  }
   // WordNet covers the word classes of its words, so another class is an inflection or a
   // dictionary's mistake.
   if (term.readings.length > 0 || isStopWord(term.text) || term.text.length < 3) {

@@ -1,0 +1,46 @@
+import { sort } from "d3-array";
+
+import { computeConfidence } from "../labels/relation";
+import { computeSum } from "../utils/collections";
+import { computeRelatedness } from "./analogies";
+import { BOLD_ROW_COUNT } from "./bold-rows";
+import type { SelectedCandidate } from "./selected-candidate";
+
+/** Either value alone makes an analogy bold, and so do shares of the two that sum to 1. */
+const SUFFICIENT_CONFIDENCE = 0.24;
+const SUFFICIENT_EXPECTED_RECALL = 0.3;
+const MIN_PROMOTED_RELATEDNESS = 0.08;
+/** The expected recall that the analogies of a list need in all, for each one that is promoted. */
+const MIN_RECALL_PER_PROMOTION = 0.05;
+
+function canReplaceHeadword(selected: SelectedCandidate): boolean {
+  return (
+    selected.relation === "synonym" ||
+    computeConfidence(selected) / SUFFICIENT_CONFIDENCE +
+      selected.expectedRecall / SUFFICIENT_EXPECTED_RECALL >=
+      1
+  );
+}
+
+/**
+ * The leading rows are always bold, so a list with few replacements shows its other analogies only if
+ * some of them are promoted. Returns `count` of `analogies`, or none if the list is not worth that.
+ */
+function findPromotedAnalogies(analogies: SelectedCandidate[], count: number): SelectedCandidate[] {
+  const totalRecall = computeSum(analogies.map(({ expectedRecall }) => expectedRecall));
+  const promotable = analogies.filter(
+    (analogy) => computeRelatedness(analogy) >= MIN_PROMOTED_RELATEDNESS
+  );
+  return promotable.length >= count && totalRecall >= MIN_RECALL_PER_PROMOTION * count
+    ? sort(promotable, ({ fit, acceptance }) => -fit * acceptance).slice(0, count)
+    : [];
+}
+
+/** Returns the rows of one list that may be bold. */
+export function findBoldEligibleRows(rows: SelectedCandidate[]): Set<SelectedCandidate> {
+  const replacements = rows.filter(canReplaceHeadword);
+  const others = rows.filter((row) => !canReplaceHeadword(row));
+  const missingCount = Math.min(BOLD_ROW_COUNT, rows.length) - replacements.length;
+  const promoted = missingCount > 0 ? findPromotedAnalogies(others, missingCount) : [];
+  return new Set([...replacements, ...promoted]);
+}
