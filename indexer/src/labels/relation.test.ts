@@ -38,8 +38,10 @@ test("a very common hypernym is an analogy", () => {
   ).toBe("analogy");
 });
 
-test("a neighbor of the sense's core terms is a synonym without a WordNet relation", () => {
-  const scored = buildScored(candidate, { acceptance: 0.4, link: { neighborSupport: 0.6 } });
+test("an accepted term that is closer to another sense is an analogy", () => {
+  const link = { neighborAffinity: 0.3, relativeCloseness: 0.7 };
 
-  expect(getRelation(scored, VERB_SENSE)).toBe("synonym");
+  expect(getRelation(buildScored(candidate, { acceptance: 0.4, link }), VERB_SENSE)).toBe(
+    "analogy"
+  );
 });

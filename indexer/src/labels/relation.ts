@@ -12,9 +12,8 @@ const MIN_GENERIC_ZIPF = 4.8;
 const MIN_CONFIRMING_LANGUAGE_COUNT = 3;
 const LINK_STRENGTH_WEIGHT = 0.3;
 const MAX_PIVOT_SCORE = 0.3;
-const MIN_SYNONYM_CLOSENESS = 0.65;
+const MIN_SYNONYM_CLOSENESS = 0.8;
 const MIN_SENSE_AFFINITY = 0.1;
-const MIN_SENSE_SUPPORT = 0.35;
 const MIN_CONFIRMING_AFFINITY = 0.18;
 
 /** The confidence that a synonym needs, by what else speaks for it. */
@@ -59,13 +58,7 @@ export function hasPointer({ link }: ScoredCandidate): boolean {
 
 /** True if the candidate resembles this sense, and not only the headword. */
 function matchesSense(scored: ScoredCandidate): boolean {
-  const { neighborAffinity, neighborSupport, relativeCloseness } = scored.link;
-  return (
-    hasPointer(scored) ||
-    neighborAffinity >= MIN_SENSE_AFFINITY ||
-    // WordNet relates few terms to some senses, above all to those of adverbs.
-    (neighborSupport >= MIN_SENSE_SUPPORT && relativeCloseness === 1)
-  );
+  return hasPointer(scored) || scored.link.neighborAffinity >= MIN_SENSE_AFFINITY;
 }
 
 /** True for a very common word that only WordNet's hierarchy or a definition links to the sense: "move" for "dodge". */

@@ -36,3 +36,10 @@ test("the same links make a frequent word less related than a specific one", () 
     computeRelatedness(buildAnalogy(CLOSE))
   );
 });
+
+test("a narrower term is listed without other support", () => {
+  const candidate = buildCandidate(buildEntry("amble", { languageCount: 5 }));
+  const link = { relation: "hyponym", relatedSenseProbability: 1 };
+
+  expect(isUsefulAnalogy(buildScored(candidate, { link }), 0)).toBe(true);
+});

@@ -6,6 +6,7 @@ const SUFFICIENT_RELATEDNESS = 0.18;
 const SUFFICIENT_EXPECTED_RECALL = 0.005;
 /** Below this, a term only occurs in the same contexts as the headword: "professor" for "biology". */
 const MIN_RELATEDNESS = 0.03;
+const MIN_SPECIFIC_SENSE_PROBABILITY = 0.4;
 
 /** These keep a term that one source lacks from scoring 0. */
 const NEIGHBOR_SMOOTHING = 0.02;
@@ -30,12 +31,20 @@ function isTaxonomicCompound({ candidate }: ScoredCandidate): boolean {
   return entry.pos === "noun" && entry.words.length > 1 && sharedLanguageCount === 0;
 }
 
+/** True for a translated term that mostly names a kind or a nuance of the sense: "amble" for "walk". */
+function isMoreSpecific({ candidate, link }: ScoredCandidate): boolean {
+  return (
+    (link.relation === "hyponym" || link.relation === "similar") &&
+    link.relatedSenseProbability >= MIN_SPECIFIC_SENSE_PROBABILITY &&
+    candidate.entry.languageCount > 0
+  );
+}
+
 /** An analogy is useful if it is closely related, or loosely related and often thought of. */
 export function isUsefulAnalogy(scored: ScoredCandidate, expectedRecall: number): boolean {
   const relatedness = computeRelatedness(scored);
-  return (
+  const isSupported =
     relatedness >= MIN_RELATEDNESS &&
-    relatedness / SUFFICIENT_RELATEDNESS + expectedRecall / SUFFICIENT_EXPECTED_RECALL >= 1 &&
-    !isTaxonomicCompound(scored)
-  );
+    relatedness / SUFFICIENT_RELATEDNESS + expectedRecall / SUFFICIENT_EXPECTED_RECALL >= 1;
+  return isMoreSpecific(scored) || (isSupported && !isTaxonomicCompound(scored));
 }

@@ -39,3 +39,9 @@ test("no analogy is promoted beside five synonyms", () => {
 
   expect([...findBoldEligibleRows(rows)]).toEqual(synonyms);
 });
+
+test("one analogy completes a group of two strong synonyms", () => {
+  const rows = [...buildRows(2, { relation: "synonym", fit: 0.3 }), ...buildRows(10, {})];
+
+  expect(findBoldEligibleRows(rows).size).toBe(3);
+});

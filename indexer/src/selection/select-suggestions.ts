@@ -14,7 +14,7 @@ import { removeSecondSpellings } from "./word-forms";
 
 const MAX_SUGGESTION_COUNT = 140;
 /** A term is listed in a group only with this share of its best fit in any group. */
-const MIN_FIT_SHARE = { synonym: 0.5, analogy: 0.3 };
+const MIN_FIT_SHARE = { synonym: 0.5, analogy: 0.4 };
 const ANALOGY_DISCOUNT = 0.9;
 const GENERIC_DISCOUNT = 0.6;
 const MISLEADING_DISCOUNT = 0.3;

@@ -14,7 +14,7 @@ const BREAK_PATTERNS = [
 ];
 
 /** These endings announce more: "the force", "flowers composed", "by which alternating current". */
-const OPEN_ENDING = /(?:\b(?:to|of all|between) the \w+|[^e]ed|s \w+ing|\bwhich(?: \S+){1,2})$/;
+const OPEN_ENDING = /(?:\b(?:to|of all|between) the \w+|[^e]ed|s \w+ing|\bwhich(?: \S+){1,3})$/;
 
 function isCompletePhrase(text: string): boolean {
   return !isStopWord(text.slice(text.lastIndexOf(" ") + 1)) && !OPEN_ENDING.test(text);

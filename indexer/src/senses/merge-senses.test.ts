@@ -44,3 +44,14 @@ test("the sense that resembles the leading terms gives the gloss", () => {
 
   expect(listDefinitions(senses)[0][0]).toBe("close");
 });
+
+test("senses with the same list stay apart if each resembles other terms of it", () => {
+  const senses = [
+    buildSense("first", 0.6, [shun, evade]),
+    buildSense("second", 0.4, [shun, evade]),
+  ];
+  senses[0].candidates[1].link.neighborAffinity = 0;
+  senses[1].candidates[0].link.neighborAffinity = 0;
+
+  expect(listDefinitions(senses)).toEqual([["first"], ["second"]]);
+});

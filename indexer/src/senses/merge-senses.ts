@@ -13,15 +13,21 @@ export interface SenseCluster<Item = ScoredCandidate> {
 }
 
 /** Senses merge while the mean cosine between their lists is at least this. */
-const MIN_SIMILARITY = 0.6;
+const MIN_SIMILARITY = 0.55;
 /** The threshold falls by this much for each cluster beyond `USUAL_CLUSTER_COUNT`. */
-const SIMILARITY_STEP = 0.04;
+const SIMILARITY_STEP = 0.02;
 const USUAL_CLUSTER_COUNT = 4;
+
+/** The headword's commonest substitutes fit all of its senses, so their fit alone tells none apart. */
+function computeSenseWeight({ fit, link }: ScoredCandidate): number {
+  return fit * link.relativeCloseness * Math.sqrt(0.01 + link.neighborAffinity);
+}
 
 function computeSimilarities(senses: ScoredSense[]): number[][] {
   const vectors = senses.map(({ candidates }) => {
-    const norm = Math.hypot(...candidates.map(({ fit }) => fit)) || 1;
-    return new Map(candidates.map(({ candidate, fit }) => [candidate, fit / norm]));
+    const weights = candidates.map(computeSenseWeight);
+    const norm = Math.hypot(...weights) || 1;
+    return new Map(candidates.map(({ candidate }, index) => [candidate, weights[index] / norm]));
   });
   return vectors.map((first) =>
     vectors.map((second) => {

@@ -3,9 +3,9 @@ import type { Candidate } from "../ranking/candidates";
 import type { SenseProfile } from "./sense-profiles";
 import { borrowSeeds, type SenseSeed } from "./sense-seeds";
 
-const MIN_STRENGTH = 0.45;
-const MIN_SHARED_LANGUAGE_COUNT = 4;
-const MAX_AFFINITY = 0.07;
+const MIN_STRENGTH = 0.3;
+const MIN_SHARED_LANGUAGE_COUNT = 2;
+const MAX_AFFINITY = 0.04;
 const MIN_MEMBER_COUNT = 2;
 
 /**
