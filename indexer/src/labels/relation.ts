@@ -52,7 +52,7 @@ function isCorroborated({ candidate, link }: ScoredCandidate): boolean {
 }
 
 /** True if WordNet relates the candidate directly to the sense. */
-export function hasPointer({ link }: ScoredCandidate): boolean {
+function hasPointer({ link }: ScoredCandidate): boolean {
   return link.relation !== null && link.relation !== "sibling";
 }
 

@@ -27,13 +27,16 @@ export function computeRelatedness({ candidate, link, acceptance }: ScoredCandid
 
 /** True for a compound that only WordNet's taxonomy links: "lancet window", "graminaceous plant". */
 function isTaxonomicCompound({ candidate }: ScoredCandidate): boolean {
-  const { entry, sharedLanguageCount } = candidate;
-  return entry.pos === "noun" && entry.words.length > 1 && sharedLanguageCount === 0;
+  const { entry, sharedLanguageCount, definitionWeight } = candidate;
+  const isLinkedElsewhere = sharedLanguageCount > 0 || definitionWeight > 0;
+  return entry.pos === "noun" && entry.words.length > 1 && !isLinkedElsewhere;
 }
 
 /** True for a translated term that mostly names a kind or a nuance of the sense: "amble" for "walk". */
 function isMoreSpecific({ candidate, link }: ScoredCandidate): boolean {
   return (
+    // The kinds of a noun are mostly technical terms: "hematocrit" for "ratio".
+    candidate.entry.pos !== "noun" &&
     (link.relation === "hyponym" || link.relation === "similar") &&
     link.relatedSenseProbability >= MIN_SPECIFIC_SENSE_PROBABILITY &&
     candidate.entry.languageCount > 0

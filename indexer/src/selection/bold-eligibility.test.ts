@@ -40,8 +40,11 @@ test("no analogy is promoted beside five synonyms", () => {
   expect([...findBoldEligibleRows(rows)]).toEqual(synonyms);
 });
 
-test("one analogy completes a group of two strong synonyms", () => {
-  const rows = [...buildRows(2, { relation: "synonym", fit: 0.3 }), ...buildRows(10, {})];
+test("a broader noun that some people think of may be bold", () => {
+  const rodent = buildScored(buildCandidate(buildEntry("rodent", { pos: "noun" })), {
+    acceptance: 0.15,
+    link: { relation: "hypernym" },
+  });
 
-  expect(findBoldEligibleRows(rows).size).toBe(3);
+  expect(findBoldEligibleRows(buildRows(1, { ...rodent, expectedRecall: 0.039 })).size).toBe(1);
 });

@@ -19,17 +19,19 @@ export type ExclusionTest = (
 ) => boolean;
 
 const MIN_CLASS_SHARE = 0.1;
+const MIN_THESAURUS_CLASS_SHARE = 0.04;
 const PERSON_CATEGORY_NUMBER = 18;
 
 /** A reader takes "gather" or "lower" for a verb, so as nouns they need more evidence. */
 function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
-  return (
-    candidate.entry.classShare < MIN_CLASS_SHARE &&
-    link.relation === null &&
-    !candidate.isInThesaurus &&
-    candidate.definitionWeight === 0 &&
-    candidate.sharedLanguageCount < 2
-  );
+  const { classShare } = candidate.entry;
+  const isConfirmed =
+    link.relation !== null ||
+    candidate.sharedLanguageCount >= 2 ||
+    candidate.definitionWeight > 0 ||
+    // The thesaurus has no word classes, so it is weak evidence for one.
+    (candidate.isInThesaurus && classShare >= MIN_THESAURUS_CLASS_SHARE);
+  return classShare < MIN_CLASS_SHARE && !isConfirmed;
 }
 
 function isPersonSense(seeds: SenseSeed[]): boolean {
@@ -80,7 +82,7 @@ export class ExclusionRules {
         synonymAntonyms.has(entry) ||
         isPartOf(entry, headword) ||
         isPartOf(headword, entry) ||
-        this.oppositeDetector.isOpposite(headword, scored.candidate) ||
+        this.oppositeDetector.isOpposite(headword, scored) ||
         isContrastingTerm(headword, scored, isPersonSense(seeds))
       );
     };

@@ -131,7 +131,8 @@ export class OppositeDetector {
     this.antonymNorm = this.antonymNeighbors.computeNorm();
   }
 
-  isOpposite(headword: Entry, { entry, neighborCosine, directStrength }: Candidate): boolean {
+  isOpposite(headword: Entry, { candidate, link }: ScoredCandidate): boolean {
+    const { entry, neighborCosine, directStrength } = candidate;
     if (this.antonymIds.has(entry.id)) {
       return true;
     }
@@ -141,7 +142,8 @@ export class OppositeDetector {
     if (isPossibleAntonym && directStrength < 0.4) {
       return true;
     }
-    return this.computeAntonymCosine(entry) > neighborCosine;
+    // Opposites share their broader term: "transfer" for "upload" and "download".
+    return link.relation !== "hypernym" && this.computeAntonymCosine(entry) > neighborCosine;
   }
 
   private computeAntonymCosine(entry: Entry): number {

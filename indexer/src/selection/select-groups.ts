@@ -5,7 +5,7 @@ import type { GroupTerm, SenseGroup, SenseGroups } from "../senses/sense-group";
 import { computeSum } from "../utils/collections";
 import { demoteIneligibleRows } from "./bold-rows";
 
-export const MIN_GROUP_SIZE = 3;
+const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_COUNT = 12;
 /** A meaning with this share of the headword's use keeps its group however few terms it has. */
 const MAIN_MEANING_SHARE = 0.25;

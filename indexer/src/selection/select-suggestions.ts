@@ -1,4 +1,4 @@
-import { getRelation, hasPointer, isGeneric } from "../labels/relation";
+import { computeConfidence, getRelation, isGeneric } from "../labels/relation";
 import type { ScoredCandidate } from "../ranking/score-senses";
 import type { SenseCluster } from "../senses/merge-senses";
 import { raiseToMaximum } from "../utils/collections";
@@ -18,6 +18,15 @@ const MIN_FIT_SHARE = { synonym: 0.5, analogy: 0.4 };
 const ANALOGY_DISCOUNT = 0.9;
 const GENERIC_DISCOUNT = 0.6;
 const MISLEADING_DISCOUNT = 0.3;
+const MIN_FALLBACK_SCORE = 0.16;
+
+/** True for an analogy that can stand alone. Another thing of the same kind cannot. */
+function isFallback(row: SelectedCandidate): boolean {
+  return (
+    row.link.relation !== "sibling" &&
+    computeConfidence(row) + row.expectedRecall >= MIN_FALLBACK_SCORE
+  );
+}
 
 function computeDiscount(scored: ScoredCandidate, isAnalogy: boolean): number {
   return (
@@ -68,10 +77,10 @@ export function selectSuggestions(
     const usable = findUsableCandidates(cluster);
     const eligibleRows = findBoldEligibleRows(usable);
     const ordered = demoteIneligibleRows(usable, (row) => eligibleRows.has(row));
-    // A term without synonyms shows its closest term in WordNet's hierarchy rather than nothing.
+    // A term without synonyms shows its closest related term rather than nothing.
     const needsFallback = ordered.length === 0 && clusterIndex === 0 && headword.isSuggestible;
     const candidates = needsFallback
-      ? usable.filter(hasPointer).slice(0, 1)
+      ? usable.filter(isFallback).slice(0, 1)
       : ordered.slice(0, MAX_SUGGESTION_COUNT);
     candidates.forEach(({ candidate }) => shownEntries.add(candidate.entry));
     return { ...cluster, candidates };
