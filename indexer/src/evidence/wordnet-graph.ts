@@ -14,7 +14,6 @@ import {
   type SparseMatrix,
   SparseMatrixBuilder,
   transposeMatrix,
-  visitRow,
 } from "./sparse-matrix";
 
 export type SynsetRelation = "same" | "similar" | "hypernym" | "hyponym" | "sibling";
@@ -160,20 +159,4 @@ export function visitSiblingSynsets(
       }
     }
   }
-}
-
-/** Returns the share of the uses of `entry` that agree with `synset` in `property`; 1 outside WordNet. */
-export function computeAgreement(
-  graph: WordNetGraph,
-  entry: Entry,
-  synset: Synset,
-  property: "categoryNumber" | "isTransitive"
-): number {
-  let differingShare = 0;
-  visitRow(graph.senses, entry.id, (synsetId, probability) => {
-    if (graph.synsets[synsetId][property] !== synset[property]) {
-      differingShare += probability;
-    }
-  });
-  return 1 - differingShare;
 }

@@ -38,8 +38,6 @@ export interface Synset {
   pos: WordClass;
   /** The lexicographer file number: 5 is noun.animal, 18 is noun.person. */
   categoryNumber: number;
-  /** True for a verb with a sentence frame that has a direct object. */
-  isTransitive: boolean;
   /** In their original letter case, with spaces between words. */
   members: string[];
   definition: string;
@@ -71,11 +69,6 @@ const WORD_CLASS_BY_TYPE: Record<string, WordClass> = {
   4: "adv",
   5: "adj",
 };
-
-/** The numbers of the verb frames that have a direct object, such as "Somebody ----s something". */
-const TRANSITIVE_FRAME_NUMBERS = new Set([
-  5, 8, 9, 10, 11, 14, 15, 16, 17, 18, 19, 20, 21, 24, 25, 30, 31,
-]);
 
 type SynsetIds = Record<WordClass, Map<number, number>>;
 
@@ -115,16 +108,11 @@ function parseSynset(line: string, id: number, synsetIds: SynsetIds): Synset {
       targetMemberIndex: parseInt(memberNumbers.slice(2), 16) - 1,
     };
   });
-  // After the pointers, a verb has a frame count and then "+ frame member" for each frame.
-  const frameFields = fields.slice(pointersStart + 4 * pointers.length + 1);
   return {
     id,
     offset: Number(fields[0]),
     pos: WORD_CLASS_BY_TYPE[fields[2]],
     categoryNumber: Number(fields[1]),
-    isTransitive: frameFields.some(
-      (field, index) => index % 3 === 1 && TRANSITIVE_FRAME_NUMBERS.has(Number(field))
-    ),
     members,
     pointers,
     ...parseGloss(line.slice(glossStart + 3)),

@@ -1,5 +1,4 @@
 import { EVIDENCE, type EvidenceTable } from "../evidence/evidence-table";
-import type { SynsetRelation } from "../evidence/wordnet-graph";
 import type { SenseLink } from "../senses/sense-profiles";
 import type { Entry } from "../vocabulary/vocabulary";
 import type { Candidate } from "./candidates";
@@ -7,7 +6,6 @@ import type { Candidate } from "./candidates";
 export const FEATURE_FAMILIES = [
   "dictionaries",
   "parallelText",
-  "wordNet",
   "glosses",
   "definitions",
   "neighbors",
@@ -74,13 +72,6 @@ function computeCommonPrefixShare(first: string, second: string): number {
 
 const createPairFeature = createFeature<Pair>;
 const createSenseFeature = createFeature<SenseLink>;
-
-/** The feature is higher if the candidate mostly has the related sense. */
-function createRelationFeature(name: string, relations: SynsetRelation[]): Feature<SenseLink> {
-  return createSenseFeature(name, "wordNet", ({ relation, relatedSenseProbability }) =>
-    relation !== null && relations.includes(relation) ? 0.5 + relatedSenseProbability : 0
-  );
-}
 
 export const PAIR_FEATURES: Feature<Pair>[] = [
   // P(candidate | headword) through a foreign word, summed over languages; the same in reverse;
@@ -171,12 +162,6 @@ export const SENSE_FEATURES: Feature<SenseLink>[] = [
   ),
   createSenseFeature("thesaurusSupport", "thesaurus", (link) => link.thesaurusSupport),
   createSenseFeature("neighborSupport", "neighbors", (link) => link.neighborSupport),
-  createSenseFeature("categoryShare", "wordNet", (link) => link.categoryShare),
-  createSenseFeature("transitivityShare", "wordNet", (link) => link.transitivityShare),
-  createRelationFeature("isSameSynset", ["same"]),
-  createRelationFeature("isSimilarOrNarrower", ["similar", "hyponym"]),
-  createRelationFeature("isBroader", ["hypernym"]),
-  createRelationFeature("isSibling", ["sibling"]),
 ];
 
 export const FEATURES = [...PAIR_FEATURES, ...SENSE_FEATURES];

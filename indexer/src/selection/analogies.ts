@@ -3,9 +3,9 @@ import { getZipf } from "../vocabulary/entry-frequencies";
 
 /** Either value alone lists an analogy, and so do shares of the two that sum to 1. */
 const SUFFICIENT_RELATEDNESS = 0.18;
-const SUFFICIENT_EXPECTED_RECALL = 0.005;
+const SUFFICIENT_EXPECTED_RECALL = 0.004;
 /** Below this, a term only occurs in the same contexts as the headword: "professor" for "biology". */
-const MIN_RELATEDNESS = 0.03;
+const MIN_RELATEDNESS = 0.025;
 const MIN_SPECIFIC_SENSE_PROBABILITY = 0.4;
 
 /** These keep a term that one source lacks from scoring 0. */

@@ -24,3 +24,15 @@ test("each meaning counts by its probability", () => {
 test("the prediction for a rare headword is discounted", () => {
   expect(computeExpectedRecall(1)).toBeCloseTo(0.035);
 });
+
+test("only the 60 likeliest candidates have an expected recall", () => {
+  const candidates = Array.from({ length: 61 }, (_, index) =>
+    buildScored(buildCandidate(buildEntry(`term ${index}`)), { recall: index / 100 })
+  );
+
+  const expectedRecalls = computeExpectedRecalls(buildEntry("headword"), [
+    { seeds: [], probability: 1, candidates },
+  ]);
+
+  expect(expectedRecalls.has(candidates[0].candidate.entry)).toBe(false);
+});

@@ -1,21 +1,25 @@
+import { sort } from "d3-array";
+
 import type { SenseCluster } from "../senses/merge-senses";
 import { addToTotal } from "../utils/collections";
 import { getZipf } from "../vocabulary/entry-frequencies";
 import type { Entry } from "../vocabulary/vocabulary";
 
-/** The reliability rises from `MIN_RELIABILITY` to 1 over this range of Zipf frequencies. */
+/** The reliability rises from 0 to 1 over this range of Zipf frequencies. */
 const ZIPF_RANGE = { start: 1.5, end: 3.8 };
-const MIN_RELIABILITY = 0.1;
+const RARE_WORD_RELIABILITY = 0.1;
 const MIN_COMMON_ZIPF = 2.2;
 const MIN_COMMON_LANGUAGE_COUNT = 3;
-const MIN_COMMON_CLASS_SHARE = 0.05;
+/** The vectors and the thesaurus have no word classes, and describe a word's usual one. */
+const CLASS_SHARE_EXPONENT = 0.4;
+/** A word with this many likelier suggestions needs no loosely related one. */
+const MAX_RECALLED_COUNT = 60;
 
 function isCommonWord(entry: Entry): boolean {
   const isCapitalized = /^\p{Lu}/u.test(entry.displayText);
   return (
     getZipf(entry) >= MIN_COMMON_ZIPF &&
     entry.languageCount >= MIN_COMMON_LANGUAGE_COUNT &&
-    entry.classShare >= MIN_COMMON_CLASS_SHARE &&
     !isCapitalized
   );
 }
@@ -23,12 +27,13 @@ function isCommonWord(entry: Entry): boolean {
 /** The ranker is trained on common words, and its recall output overrates a rare word's candidates. */
 function computeReliability(headword: Entry): number {
   const { start, end } = ZIPF_RANGE;
+  const frequencyFactor = Math.min(1, (getZipf(headword) - start) / (end - start));
   return isCommonWord(headword)
-    ? Math.min(1, (getZipf(headword) - start) / (end - start))
-    : MIN_RELIABILITY;
+    ? frequencyFactor * headword.classShare ** CLASS_SHARE_EXPONENT
+    : RARE_WORD_RELIABILITY;
 }
 
-/** Returns the share of people who think of each candidate, over all meanings of `headword`. */
+/** Returns the share of people who think of each of the likeliest candidates, over all meanings. */
 export function computeExpectedRecalls(
   headword: Entry,
   clusters: SenseCluster[]
@@ -40,5 +45,5 @@ export function computeExpectedRecalls(
       addToTotal(expectedRecalls, candidate.entry, reliability * probability * recall);
     }
   }
-  return expectedRecalls;
+  return new Map(sort(expectedRecalls, ([, recall]) => -recall).slice(0, MAX_RECALLED_COUNT));
 }

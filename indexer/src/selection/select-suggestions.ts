@@ -58,7 +58,7 @@ export function selectSuggestions(
     const usable: SelectedCandidate[] = [];
     for (const scored of cluster.candidates) {
       const { entry } = scored.candidate;
-      const expectedRecall = expectedRecalls.get(entry)!;
+      const expectedRecall = expectedRecalls.get(entry) ?? 0;
       const relation = getRelation(scored, cluster.seeds[0].synset);
       const isUseful =
         relation === "synonym" ||

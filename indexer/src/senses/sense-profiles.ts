@@ -7,7 +7,6 @@ import {
   normalizeVector,
 } from "../evidence/word-vectors";
 import {
-  computeAgreement,
   RELATION_WEIGHTS,
   type SynsetRelation,
   visitRelatedSynsets,
@@ -44,10 +43,6 @@ export interface SenseLink {
   thesaurusSupport: number;
   /** The share of the sense's core terms that have the candidate as a neighbor. */
   neighborSupport: number;
-  /** The share of the candidate's uses that WordNet files in the sense's category, such as foods. */
-  categoryShare: number;
-  /** The share of the candidate's uses that take an object if the sense does, and none otherwise. */
-  transitivityShare: number;
 }
 
 export interface SenseProfile {
@@ -77,8 +72,6 @@ export function createLink(): SenseLink {
     pivotScore: 0,
     thesaurusSupport: 0,
     neighborSupport: 0,
-    categoryShare: 0,
-    transitivityShare: 0,
   };
 }
 
@@ -128,7 +121,6 @@ export class SenseProfiler {
     });
 
     const { neighbors, entryVectors } = this.graph;
-    const { wordNet } = this.graph.links;
     const { senseVector } = this;
     senseVector.set(getVector(this.graph.glossVectors, seed.synset.id));
     this.senseNeighbors.clear();
@@ -148,13 +140,6 @@ export class SenseProfiler {
       links[index].neighborAffinity =
         computeRowDotProduct(neighbors, entry.id, this.senseNeighbors.values) / norm;
       links[index].vectorAffinity = computeDotProduct(entryVectors, entry.id, senseVector);
-      links[index].categoryShare = computeAgreement(wordNet, entry, seed.synset, "categoryNumber");
-      links[index].transitivityShare = computeAgreement(
-        wordNet,
-        entry,
-        seed.synset,
-        "isTransitive"
-      );
     });
     return { seed, probability: 0, links };
   }

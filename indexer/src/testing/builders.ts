@@ -11,7 +11,6 @@ export function buildSynset(overrides: Partial<Synset> = {}): Synset {
     offset: 0,
     pos: "verb",
     categoryNumber: 30,
-    isTransitive: false,
     members: [],
     definition: "",
     examples: [],
