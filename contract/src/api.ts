@@ -16,14 +16,14 @@ export const INSTALL_ID_HEADER = "x-install-id";
 export const PARTS_OF_SPEECH = ["verb", "noun", "adj", "adv", "phrase", "other"] as const;
 export const RELATIONS = ["synonym", "analogy"] as const;
 export const REGISTERS = ["literary", "neutral", "familiar", "slang"] as const;
-export const REPORT_REASONS = [
+const REPORT_REASONS = [
   "wrong_meaning",
   "offensive",
   "misspelled",
   "wrong_register",
   "other",
 ] as const;
-export const ERROR_CODES = [
+const ERROR_CODES = [
   "invalid_request",
   "not_found",
   "daily_report_limit",
@@ -130,7 +130,7 @@ export const exampleSchema = z.object({
 
 export const examplesResponseSchema = z.array(exampleSchema).max(EXAMPLE_LIMIT);
 
-export const reportCommentSchema = z
+const reportCommentSchema = z
   .string()
   .max(MAX_COMMENT_LENGTH, `must contain at most ${MAX_COMMENT_LENGTH} characters`)
   .refine((comment) => !comment.includes("\0"), "must not contain NUL characters")
