@@ -29,6 +29,17 @@ test("Back from the first entry returns to Search", async () => {
   expect(screen.getByLabelText("Word or expression")).toBeOnTheScreen();
 });
 
+test("Back from a spelling alternative skips the misspelling", async () => {
+  const { api } = await renderApp();
+  api.addCompletions("shwo", ["show"]);
+  await searchFor("shwo");
+  await press("show");
+
+  await press("Back");
+
+  expect(screen.getByLabelText("Word or expression")).toBeOnTheScreen();
+});
+
 test("Forward undoes the system's back gesture", async () => {
   await renderApp({ url: DODGE_URL });
   await pressSuggestion("show");

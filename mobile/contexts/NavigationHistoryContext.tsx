@@ -1,4 +1,4 @@
-import { router, useNavigation } from "expo-router";
+import { type Href, router, useNavigation } from "expo-router";
 import { createContext, useState } from "react";
 import type { Dispatch, PropsWithChildren, ReactElement, SetStateAction } from "react";
 
@@ -17,6 +17,8 @@ type EntriesState = [Entries, Dispatch<SetStateAction<Entries>>];
 export interface NavigationHistory extends NavigationPosition {
   /** Looks up `text` as the next entry. */
   pushLookup: (text: string) => void;
+  /** Looks up `text` in place of the current entry. */
+  replaceLookup: (text: string) => void;
   /** Moves to `entries[targetIndex]`. -1 is the screen that started the first lookup. */
   goToIndex: (targetIndex: number) => void;
 }
@@ -42,8 +44,12 @@ function useEntriesState(): EntriesState {
   );
 }
 
+function getResultsHref(entry: NavigationEntry): Href {
+  return { pathname: "/results", params: { q: entry.text, entryId: entry.id } };
+}
+
 function pushResultsScreen(entry: NavigationEntry): void {
-  router.push({ pathname: "/results", params: { q: entry.text, entryId: entry.id } });
+  router.push(getResultsHref(entry));
 }
 
 /** Returns the function that looks up `text` as the first entry of a new history. */
@@ -80,6 +86,15 @@ export function useNavigationHistory(entry: NavigationEntry): NavigationHistory 
     pushResultsScreen(nextEntry);
   }
 
+  function replaceLookup(text: string): void {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const nextEntry = { id: createId(), text };
+    setEntries([...position.entries.slice(0, position.index), nextEntry]);
+    router.replace(getResultsHref(nextEntry));
+  }
+
   function goToIndex(targetIndex: number): void {
     if (!navigation.isFocused()) {
       return;
@@ -91,5 +106,5 @@ export function useNavigationHistory(entry: NavigationEntry): NavigationHistory 
     }
   }
 
-  return { ...position, pushLookup, goToIndex };
+  return { ...position, pushLookup, replaceLookup, goToIndex };
 }

@@ -42,7 +42,7 @@ export function ResultsScreen({ query, entryId }: ResultsScreenProps): ReactElem
           <LookupError errorKind={lookup.errorKind} onRetry={lookup.retry} />
         </>
       )}
-      {isUnknownTerm && <NoResults query={query} onSelectTerm={navigationHistory.pushLookup} />}
+      {isUnknownTerm && <NoResults query={query} onSelectTerm={navigationHistory.replaceLookup} />}
       {hasList && (
         <ResultsList
           entry={entry}
