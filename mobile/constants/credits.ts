@@ -23,8 +23,14 @@ export const CREDIT_SECTIONS: readonly { title: string; credits: readonly Credit
       {
         name: "GCIDE",
         description:
-          "Usage labels. Edited by Patrick Cassidy, from Webster's Revised Unabridged Dictionary (1913).",
+          "Synonyms and usage labels. Edited by Patrick Cassidy, from Webster's Revised Unabridged Dictionary (1913).",
         license: "GPL 2.0 or later",
+      },
+      {
+        name: "Wiktionary",
+        description:
+          "Synonyms in definitions by its contributors, through DBnary, WikDict and FreeDict.",
+        license: "CC BY-SA 3.0",
       },
       {
         name: "SCOWL",

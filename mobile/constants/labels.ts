@@ -9,7 +9,8 @@ export const PART_OF_SPEECH_LABELS: Record<PartOfSpeech, { name: string; abbrevi
   adj: { name: "adjective", abbreviation: "adj." },
   adv: { name: "adverb", abbreviation: "adv." },
   phrase: { name: "phrase", abbreviation: "phr." },
-  other: { name: "other", abbreviation: "misc." },
+  // Interjections, conjunctions, prepositions and determiners.
+  other: { name: "expression", abbreviation: "expr." },
 };
 
 export const REGISTER_FILTER_LABELS: Record<RegisterFilter, string> = {
