@@ -23,12 +23,13 @@ export function ActionRow({
   leading,
   trailing,
   isDestructive = false,
+  style,
   ...rowProps
 }: ActionRowProps): ReactElement {
   return (
     <PressableRow
       aria-label={value === undefined ? label : `${label}, ${value}`}
-      style={rowProps.disabled && styles.disabled}
+      style={[style, rowProps.disabled && styles.disabled]}
       {...rowProps}
     >
       {leading}

@@ -11,6 +11,9 @@ import { Icon } from "../icon/Icon";
 import { AppText } from "../text/AppText";
 
 const MAX_ENTRY_WIDTH = 190;
+const BAR_MARGIN = 8;
+// Fewer entries seldom overflow the bar, so most lookups draw no fade.
+const MIN_FADED_ENTRY_COUNT = 3;
 
 interface NavigationHistoryBarProps {
   navigationHistory: NavigationHistory;
@@ -86,6 +89,7 @@ export function NavigationHistoryBar({
           </Fragment>
         ))}
       </ScrollView>
+      {entries.length >= MIN_FADED_ENTRY_COUNT && <View style={styles.edgeFade} />}
       <IconButton
         icon="chevronRight"
         iconSize={26}
@@ -103,14 +107,24 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     bar: {
       paddingTop: 6,
-      paddingHorizontal: 8,
+      paddingHorizontal: BAR_MARGIN,
       flexDirection: "row",
       alignItems: "center",
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.outline,
       backgroundColor: colors.surfaceContainer,
     },
-    entries: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+    // Fades the entries that the scroll view clips at its edges.
+    edgeFade: {
+      position: "absolute",
+      top: 0,
+      bottom: 0,
+      left: BAR_MARGIN + MIN_TOUCH_TARGET,
+      right: BAR_MARGIN + MIN_TOUCH_TARGET,
+      pointerEvents: "none",
+      boxShadow: `inset 24px 0 16px -8px ${colors.surfaceContainer}, inset -24px 0 16px -8px ${colors.surfaceContainer}`,
+    },
+    entries: { paddingHorizontal: 12, flexGrow: 1, alignItems: "center", justifyContent: "center" },
     entry: {
       minWidth: MIN_TOUCH_TARGET,
       maxWidth: MAX_ENTRY_WIDTH,

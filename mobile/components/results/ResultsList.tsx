@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ROW_HEIGHT, SCREEN_MARGIN } from "../../constants/layout";
 import { useServices } from "../../contexts/ServicesContext";
+import { createThemedStyles } from "../../contexts/ThemeContext";
 import { useListOptions } from "../../hooks/useListOptions";
 import { useLongPressHint } from "../../hooks/useLongPressHint";
 import { useResultsScroll } from "../../hooks/useResultsScroll";
@@ -68,6 +69,7 @@ export function ResultsList({
   onSelectTerm,
   onHeaderCollapsedChange,
 }: ResultsListProps): ReactElement {
+  const styles = useStyles();
   const { haptics } = useServices();
   const { isHintVisible, dismissHint } = useLongPressHint();
   const { options, changeOptions, showNextPage } = useListOptions(entry.id);
@@ -83,6 +85,8 @@ export function ResultsList({
   // At the minimum draw distance, a short list has no spare cell for its pinned tabs, and warns.
   const isShortList =
     result !== null && items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
+  // The pinned meaning tabs, which only several sections have, draw their own separator.
+  const hasTopSeparator = isHeaderCollapsed && sections.length === 1;
   const { activeSectionIndex, getItems, scrollToSection, scrollProps } = useResultsScroll({
     entryId: entry.id,
     items,
@@ -149,6 +153,7 @@ export function ResultsList({
               contentContainerStyle={styles.content}
               {...scrollProps}
             />
+            {hasTopSeparator && <View style={styles.topSeparator} />}
           </View>
         </RemainderContext>
       </SenseTabsContext>
@@ -157,7 +162,15 @@ export function ResultsList({
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingBottom: SCREEN_MARGIN },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    list: { flex: 1 },
+    content: { paddingBottom: SCREEN_MARGIN },
+    topSeparator: {
+      position: "absolute",
+      width: "100%",
+      height: StyleSheet.hairlineWidth,
+      backgroundColor: colors.outline,
+    },
+  })
+);

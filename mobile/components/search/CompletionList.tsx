@@ -32,6 +32,7 @@ export function CompletionList({
           label={`Search for “${query}”`}
           leading={<Icon name="cornerDownRight" color="primary" />}
           onPress={() => onSelect(query)}
+          style={styles.searchRow}
         />
       </Card>
     );
@@ -69,6 +70,7 @@ export function CompletionList({
 
 const styles = StyleSheet.create({
   row: { paddingRight: 4, flexDirection: "row", alignItems: "center" },
+  searchRow: { paddingVertical: 12 },
   term: { flex: 1 },
   text: { flex: 1 },
 });

@@ -16,11 +16,22 @@ import { PanelError, PanelSkeleton } from "./PanelStates";
 // More senses would push the tabs below the viewport.
 const COLLAPSED_SENSE_COUNT = 3;
 
-function SenseRow({ sense }: { sense: Sense }): ReactElement {
+interface SenseRowProps {
+  sense: Sense;
+  /** Reserves the width of the longest abbreviation, so that the glosses align. */
+  hasWideLabel: boolean;
+}
+
+function SenseRow({ sense, hasWideLabel }: SenseRowProps): ReactElement {
   const { name, abbreviation } = PART_OF_SPEECH_LABELS[sense.pos];
   return (
     <Row accessible aria-label={`${name}: ${sense.gloss}`} style={styles.row}>
-      <AppText variant="body" font="italic" color="primary" style={styles.partOfSpeech}>
+      <AppText
+        variant="body"
+        font="italic"
+        color="primary"
+        style={hasWideLabel ? styles.wideLabel : styles.label}
+      >
         {abbreviation}
       </AppText>
       <AppText variant="body" style={styles.gloss}>
@@ -35,6 +46,7 @@ export function SenseList({ term }: { term: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const senses = request.status === "success" ? request.data : [];
   const visibleSenses = isExpanded ? senses : senses.slice(0, COLLAPSED_SENSE_COUNT);
+  const hasMixedPartsOfSpeech = senses.some(({ pos }) => pos !== senses[0].pos);
 
   return (
     <Section title="Meanings">
@@ -47,7 +59,7 @@ export function SenseList({ term }: { term: string }): ReactElement {
           <Notice icon="searchX" message="No meanings for this term" />
         )}
         {visibleSenses.map((sense) => (
-          <SenseRow key={sense.id} sense={sense} />
+          <SenseRow key={sense.id} sense={sense} hasWideLabel={hasMixedPartsOfSpeech} />
         ))}
         {senses.length > COLLAPSED_SENSE_COUNT && (
           <PressableRow
@@ -68,7 +80,8 @@ export function SenseList({ term }: { term: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12, alignItems: "flex-start", columnGap: 8 },
-  partOfSpeech: { minWidth: 16 },
+  label: { minWidth: 16 },
+  wideLabel: { minWidth: 36 },
   gloss: { flex: 1 },
   toggle: { justifyContent: "center", columnGap: 6 },
   toggleLabel: { flexShrink: 1, textAlign: "center" },
