@@ -9,6 +9,7 @@ import {
   leaveResults,
   openResults,
   readTerms,
+  runRowAction,
   submitQuery,
 } from "./support/screens";
 
@@ -40,6 +41,16 @@ test("a misspelling offers an alternative that opens", async ({ page }) => {
   await getButton(page, "avoid").click();
 
   await expect.poll(() => readTerms(page)).toContain(await fetchTopTerm("avoid"));
+});
+
+test("a toast without an action passes a tap to the row that it covers", async ({ page }) => {
+  await openResults(page, "avoid");
+  await runRowAction(page, await fetchTopTerm("avoid"), "Copy");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+
+  await page.getByTestId("toast").click({ force: true });
+
+  await expect.poll(() => getButton(page, "Back to avoid").count()).toBe(1);
 });
 
 test("an uncached lookup shows the offline state and loads on reconnect", async ({ page }) => {

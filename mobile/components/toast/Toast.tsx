@@ -33,7 +33,7 @@ export function Toast({ content, onDismiss }: ToastProps): ReactElement {
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.overlay, !action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View testID="toast" style={styles.toast}>
         <Icon
@@ -87,6 +87,8 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.inverseSurface,
       boxShadow: "0 6px 20px rgba(0, 0, 0, 0.22)",
     },
+    // A toast without an action passes touches to the rows that it covers.
+    passive: { pointerEvents: "none" },
     texts: { flexShrink: 1, paddingVertical: 10 },
   })
 );
