@@ -43,3 +43,7 @@ test("a narrower term is listed without other support", () => {
 
   expect(isUsefulAnalogy(buildScored(candidate, { link }), 0)).toBe(true);
 });
+
+test("a very frequent word needs more people who think of it", () => {
+  expect(isUsefulAnalogy(buildAnalogy({ ...LOOSE, zipf: 6 }), 0.005)).toBe(false);
+});

@@ -3,7 +3,9 @@ import { getZipf } from "../vocabulary/entry-frequencies";
 
 /** Either value alone lists an analogy, and so do shares of the two that sum to 1. */
 const SUFFICIENT_RELATEDNESS = 0.18;
-const SUFFICIENT_EXPECTED_RECALL = 0.004;
+const SUFFICIENT_EXPECTED_RECALL = 0.0033;
+/** A word above this Zipf frequency comes to mind for many headwords, and needs more expected recall. */
+const GENERAL_ZIPF = 4;
 /** Below this, a term only occurs in the same contexts as the headword: "professor" for "biology". */
 const MIN_RELATEDNESS = 0.025;
 const MIN_SPECIFIC_SENSE_PROBABILITY = 0.4;
@@ -46,8 +48,10 @@ function isMoreSpecific({ candidate, link }: ScoredCandidate): boolean {
 /** An analogy is useful if it is closely related, or loosely related and often thought of. */
 export function isUsefulAnalogy(scored: ScoredCandidate, expectedRecall: number): boolean {
   const relatedness = computeRelatedness(scored);
+  const generality = Math.max(0, getZipf(scored.candidate.entry) - GENERAL_ZIPF);
+  const sufficientRecall = SUFFICIENT_EXPECTED_RECALL * (1 + generality);
   const isSupported =
     relatedness >= MIN_RELATEDNESS &&
-    relatedness / SUFFICIENT_RELATEDNESS + expectedRecall / SUFFICIENT_EXPECTED_RECALL >= 1;
+    relatedness / SUFFICIENT_RELATEDNESS + expectedRecall / sufficientRecall >= 1;
   return isMoreSpecific(scored) || (isSupported && !isTaxonomicCompound(scored));
 }

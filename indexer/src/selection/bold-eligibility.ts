@@ -34,7 +34,7 @@ function findPromotedAnalogies(analogies: SelectedCandidate[], count: number): S
   const totalRecall = computeSum(analogies.map(({ expectedRecall }) => expectedRecall));
   const promotable = analogies.filter((row) => computeRelatedness(row) >= MIN_PROMOTED_RELATEDNESS);
   return promotable.length >= count && totalRecall >= MIN_RECALL_PER_PROMOTION * count
-    ? sort(promotable, ({ fit, acceptance }) => -fit * acceptance).slice(0, count)
+    ? sort(promotable, (row) => -computeConfidence(row) * row.fit ** 0.3).slice(0, count)
     : [];
 }
 
