@@ -3,12 +3,13 @@ import { z } from "zod";
 import { memoize } from "../utils/memoize";
 import { readLexiconFile, splitTermList } from "./lexicon-file";
 
-const categorySchema = z.enum(["slur", "profanity", "sense"]);
+const categorySchema = z.enum(["slur", "profanity", "sense", "sensitive"]);
 
 /** The model-labelled list of terms that the app must not offer, or offers only as slang. */
 export class OffensiveTerms {
   private readonly slurs = new Set<string>();
   private readonly profanities = new Set<string>();
+  private readonly sensitiveTerms = new Set<string>();
   private readonly demeaningContexts = new Map<string, string[]>();
 
   /** True if `term` or one of its words is a slur. */
@@ -29,12 +30,20 @@ export class OffensiveTerms {
         case "sense":
           this.demeaningContexts.set(term, splitTermList(contexts));
           break;
+        case "sensitive":
+          this.sensitiveTerms.add(term);
+          break;
       }
     }
   }
 
   isOffensive(term: string): boolean {
     return this.isSlur(term) || this.isProfanity(term);
+  }
+
+  /** True for a neutral name for a group of people or an intimate body part. */
+  isSensitive(term: string): boolean {
+    return this.sensitiveTerms.has(term);
   }
 
   /** True if `term` is an ordinary word that demeans when it stands for one of `contextTerms`. */

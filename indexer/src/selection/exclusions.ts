@@ -2,12 +2,10 @@ import type { Relation } from "@akin/contract";
 
 import type { LexicalGraph } from "../evidence/lexical-graph";
 import type { OffensiveTerms } from "../lexicon/offensive-terms";
-import { findSynsetUsage } from "../lexicon/synset-usage";
-import { getRelatedSynsets, POINTER_SYMBOLS } from "../lexicon/wordnet";
 import type { HeadwordAnalysis } from "../ranking/headword-analyzer";
 import type { ScoredCandidate } from "../ranking/score-senses";
-import type { SenseSeed } from "../senses/sense-seeds";
-import type { Entry } from "../vocabulary/vocabulary";
+import { isPersonSense, type SenseSeed } from "../senses/sense-seeds";
+import { OffenseDetector } from "./offense-detector";
 import { findSynonymAntonyms, isContrastingTerm, OppositeDetector } from "./opposites";
 import { areInflections, areSpellingVariants, findTruncatedVerbs, isPartOf } from "./word-forms";
 
@@ -20,7 +18,6 @@ export type ExclusionTest = (
 
 const MIN_CLASS_SHARE = 0.1;
 const MIN_THESAURUS_CLASS_SHARE = 0.04;
-const PERSON_CATEGORY_NUMBER = 18;
 
 /** A reader takes "gather" or "lower" for a verb, so as nouns they need more evidence. */
 function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
@@ -34,10 +31,6 @@ function isInUnusualClass({ candidate, link }: ScoredCandidate): boolean {
   return classShare < MIN_CLASS_SHARE && !isConfirmed;
 }
 
-function isPersonSense(seeds: SenseSeed[]): boolean {
-  return seeds[0].synset.categoryNumber === PERSON_CATEGORY_NUMBER;
-}
-
 /** A role or a stereotype that WordNet files under a word for people does not stand for them. */
 function isKindOfPerson({ candidate, link }: ScoredCandidate, seeds: SenseSeed[]): boolean {
   return isPersonSense(seeds) && link.relation === "hyponym" && candidate.sharedLanguageCount < 2;
@@ -46,11 +39,10 @@ function isKindOfPerson({ candidate, link }: ScoredCandidate, seeds: SenseSeed[]
 /** Recognizes the candidates that no score can make acceptable. */
 export class ExclusionRules {
   private readonly oppositeDetector: OppositeDetector;
+  private readonly offenseDetector: OffenseDetector;
 
-  constructor(
-    private readonly graph: LexicalGraph,
-    private readonly offensiveTerms: OffensiveTerms
-  ) {
+  constructor(graph: LexicalGraph, offensiveTerms: OffensiveTerms) {
+    this.offenseDetector = new OffenseDetector(graph.synsets, offensiveTerms);
     this.oppositeDetector = new OppositeDetector(graph);
   }
 
@@ -65,8 +57,7 @@ export class ExclusionRules {
     return (scored, seeds, relation) => {
       const { entry } = scored.candidate;
       const isAlwaysExcluded =
-        this.isOffensive(headword, scored, seeds) ||
-        (relation === "analogy" && this.isUnpromptedProfanity(headword, entry)) ||
+        this.offenseDetector.isOffensive({ headword, scored, seeds, relation }) ||
         headword.antonyms.includes(entry.term) ||
         (headword.pos === "verb" && isPartOf(entry, headword)) ||
         areInflections(headword, entry) ||
@@ -86,43 +77,5 @@ export class ExclusionRules {
         isContrastingTerm(headword, scored, isPersonSense(seeds))
       );
     };
-  }
-
-  private isUnpromptedProfanity(headword: Entry, entry: Entry): boolean {
-    return (
-      this.offensiveTerms.isProfanity(entry.term) && !this.offensiveTerms.isProfanity(headword.term)
-    );
-  }
-
-  /** A kind of person demeans wherever the broader term for it does. */
-  private isDemeaning(headword: Entry, entry: Entry, seeds: SenseSeed[]): boolean {
-    const broaderTerms =
-      isPersonSense(seeds) && entry.senses.length > 0
-        ? getRelatedSynsets(
-            this.graph.synsets,
-            entry.senses[0].synset,
-            POINTER_SYMBOLS.hypernym
-          ).flatMap(({ members }) => members)
-        : [];
-    return [entry.term, ...broaderTerms].some(
-      (term) =>
-        this.offensiveTerms.isDemeaningFor(term, [headword.term]) ||
-        seeds.some(({ synset }) => this.offensiveTerms.isDemeaningFor(term, synset.members))
-    );
-  }
-
-  private isOffensive(
-    headword: Entry,
-    { candidate, link }: ScoredCandidate,
-    seeds: SenseSeed[]
-  ): boolean {
-    const { synsets } = this.graph;
-    const { term } = candidate.entry;
-    return (
-      this.offensiveTerms.isSlur(term) ||
-      this.isDemeaning(headword, candidate.entry, seeds) ||
-      (link.relatedSynsetId >= 0 &&
-        findSynsetUsage(synsets, synsets[link.relatedSynsetId], term) === "offensive")
-    );
   }
 }

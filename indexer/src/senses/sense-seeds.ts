@@ -34,6 +34,11 @@ const MIN_BORROWING_STRENGTH = 0.1;
 const MIN_FURTHER_MATCH_SHARE = 0.6;
 /** Below this match, no WordNet sense of the headword is the lexicon's meaning. */
 const MIN_MEANING_MATCH = 0.15;
+const PERSON_CATEGORY_NUMBER = 18;
+
+export function isPersonSense(seeds: SenseSeed[]): boolean {
+  return seeds[0].synset.categoryNumber === PERSON_CATEGORY_NUMBER;
+}
 
 /** Visits the entries near `synset` with the weight of their relation to it. */
 function visitNearbyEntries(
