@@ -95,6 +95,7 @@ test.each([
   ["offensive", "kinky", "excludes", "homosexual"],
   ["offensive", "jew", "excludes", "haggle"],
   ["generic hypernym", "stroll", "top5_excludes", "travel"],
+  ["generic hypernym", "walk", "top5_excludes", "go"],
   ["dated sense", "cheerful", "top5_excludes", "gay"],
   ["low relevance", "meticulous", "excludes", "happy"],
   ["low relevance", "anthropology", "excludes", "professor"],
@@ -106,6 +107,7 @@ test.each([
   ["senses", "tollhouse", "group_count", "1"],
   ["register", "house", "literary", "abode"],
   ["register", "police officer", "familiar_or_slang", "cop"],
+  ["register", "piece of cake", "familiar_or_slang", "breeze"],
   ["register", "big", "neutral", "large"],
 ])("%s: %j %s %j", (category, query, assertion, value) => {
   expect(checkCase({ category, query, assertion, value }, lookup(query))).toBe(true);

@@ -9,14 +9,14 @@ const wheels = buildEntry("wheels", {
   meanings: [{ register: "slang", scope: "sense", equivalentIds: [CAR_ID, VEHICLE_ID] }],
 });
 
-function label(entry, [headwordId, ...leadingIds] = []) {
+function label(entry, [headwordId, ...leadingIds] = [], { headwordMeanings = [], link } = {}) {
   const context = {
     synsets: entry.senses.map(({ synset }) => synset),
     offensiveTerms: new OffensiveTerms([["damn", "profanity"]]),
-    headwordId,
+    headword: buildEntry("headword", { id: headwordId, meanings: headwordMeanings }),
     leadingIds: new Set(leadingIds),
   };
-  return getRegister(buildScored(buildCandidate(entry)), context);
+  return getRegister(buildScored(buildCandidate(entry), { link }), context);
 }
 
 test("a term has the lexicon's register under its plain equivalent", () => {
@@ -39,4 +39,10 @@ test("a profanity is slang", () => {
 
 test("a word that is common in speech is not literary", () => {
   expect(label(buildEntry("require", { register: "literary", spokenZipf: 4.5 }))).toBe("neutral");
+});
+
+test("a synonym of a slang term has its slang meaning", () => {
+  const headwordMeanings = [{ register: "slang", scope: "all", equivalentIds: [] }];
+
+  expect(label(wheels, [TIRE_ID], { headwordMeanings, link: { relation: "same" } })).toBe("slang");
 });

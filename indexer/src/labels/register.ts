@@ -24,7 +24,7 @@ const MAX_UNIFORM_SENSE_COUNT = 5;
 export interface RegisterContext {
   synsets: Synset[];
   offensiveTerms: OffensiveTerms;
-  headwordId: number;
+  headword: Entry;
   /** Identifies the sense: the entry ids of its leading suggestions. */
   leadingIds: Set<number>;
 }
@@ -32,13 +32,23 @@ export interface RegisterContext {
 /** One shared suggestion can be chance, so the headword itself counts twice. */
 function computeOverlap({ equivalentIds }: EntryMeaning, context: RegisterContext): number {
   return computeSum(
-    equivalentIds.map((id) => (id === context.headwordId ? 2 : Number(context.leadingIds.has(id))))
+    equivalentIds.map((id) => (id === context.headword.id ? 2 : Number(context.leadingIds.has(id))))
   );
 }
 
-function findLexiconRegister(entry: Entry, context: RegisterContext): Register | undefined {
+function findLexiconRegister(
+  { candidate: { entry }, link }: ScoredCandidate,
+  context: RegisterContext
+): Register | undefined {
+  // Marked synonyms have no plain equivalent in their list to match: "cinch" for "piece of cake".
+  const sharedRegister =
+    link.relation === "same" &&
+    context.headword.meanings.find(({ scope }) => scope === "all")?.register;
   const matches = entry.meanings.filter(
-    (meaning) => meaning.scope === "all" || computeOverlap(meaning, context) >= MIN_MEANING_OVERLAP
+    (meaning) =>
+      meaning.scope === "all" ||
+      meaning.register === sharedRegister ||
+      computeOverlap(meaning, context) >= MIN_MEANING_OVERLAP
   );
   return findMaximum(matches, (meaning) => computeOverlap(meaning, context))?.register;
 }
@@ -59,7 +69,7 @@ export function getRegister(scored: ScoredCandidate, context: RegisterContext): 
     return "slang";
   }
   const register =
-    findLexiconRegister(entry, context) ??
+    findLexiconRegister(scored, context) ??
     findWordNetRegister(scored, context.synsets) ??
     entry.register;
   const isCommonInSpeech =

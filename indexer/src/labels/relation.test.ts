@@ -41,7 +41,23 @@ test("a very common hypernym is an analogy", () => {
 test("an accepted term that is closer to another sense is an analogy", () => {
   const link = { neighborAffinity: 0.3, relativeCloseness: 0.7 };
 
+  expect(getRelation(buildScored(candidate, { acceptance: 0.25, link }), VERB_SENSE)).toBe(
+    "analogy"
+  );
+});
+
+test("a term that most fits another sense is a synonym if its acceptance is high", () => {
+  const link = { neighborAffinity: 0.3, relativeCloseness: 0.7 };
+
   expect(getRelation(buildScored(candidate, { acceptance: 0.4, link }), VERB_SENSE)).toBe(
+    "synonym"
+  );
+});
+
+test("a hypernym that covers dozens of meanings is an analogy", () => {
+  const link = { relation: "hypernym", relatedPointerCount: 100 };
+
+  expect(getRelation(buildScored(candidate, { acceptance: 0.5, link }), VERB_SENSE)).toBe(
     "analogy"
   );
 });

@@ -9,10 +9,13 @@ import { getZipf } from "../vocabulary/entry-frequencies";
 const CONCRETE_CATEGORY_NUMBERS = new Set([5, 6, 8, 13, 15, 17, 18, 20, 23, 27, 28]);
 
 const MIN_GENERIC_ZIPF = 4.8;
+const MIN_GENERIC_POINTER_COUNT = 40;
 const MIN_CONFIRMING_LANGUAGE_COUNT = 3;
 const LINK_STRENGTH_WEIGHT = 0.3;
 const MAX_PIVOT_SCORE = 0.3;
 const MIN_SYNONYM_CLOSENESS = 0.8;
+/** A term this likely to be accepted is a synonym although it is closer to another sense. */
+const MIN_CROSS_SENSE_ACCEPTANCE = 0.3;
 const MIN_SENSE_AFFINITY = 0.1;
 const MIN_CONFIRMING_AFFINITY = 0.18;
 
@@ -61,16 +64,21 @@ function matchesSense(scored: ScoredCandidate): boolean {
   return hasPointer(scored) || scored.link.neighborAffinity >= MIN_SENSE_AFFINITY;
 }
 
-/** True for a very common word that only WordNet's hierarchy or a definition links to the sense: "move" for "dodge". */
+/**
+ * True for a hypernym that covers dozens of meanings ("go" for "walk"), and for a very common word that
+ * only WordNet's hierarchy or a definition links to the sense.
+ */
 export function isGeneric({ candidate, link, isListed }: ScoredCandidate): boolean {
+  const isHypernym = link.relation === "hypernym";
+  const isGlossWord =
+    link.relation === null && link.glossWeight > 0 && link.glossWeight < GLOSS_WEIGHTS.clause;
+  const isUnconfirmedCommonWord =
+    getZipf(candidate.entry) >= MIN_GENERIC_ZIPF &&
+    candidate.sharedLanguageCount < MIN_CONFIRMING_LANGUAGE_COUNT;
   return (
     !isListed &&
-    (link.relation === "hypernym" ||
-      (link.relation === null &&
-        link.glossWeight > 0 &&
-        link.glossWeight < GLOSS_WEIGHTS.clause)) &&
-    getZipf(candidate.entry) >= MIN_GENERIC_ZIPF &&
-    candidate.sharedLanguageCount < MIN_CONFIRMING_LANGUAGE_COUNT
+    ((isHypernym && link.relatedPointerCount >= MIN_GENERIC_POINTER_COUNT) ||
+      ((isHypernym || isGlossWord) && isUnconfirmedCommonWord))
   );
 }
 
@@ -106,12 +114,13 @@ function getMinConfidence(scored: ScoredCandidate, synset: Synset): number {
 
 /** A synonym can replace the headword in the sense `synset`; an analogy names a related notion. */
 export function getRelation(scored: ScoredCandidate, synset: Synset): Relation {
-  const isSynonym =
-    scored.isListed ||
-    isConfirmed(scored) ||
-    (matchesSense(scored) &&
-      !isGeneric(scored) &&
-      scored.link.relativeCloseness >= MIN_SYNONYM_CLOSENESS &&
-      computeConfidence(scored) >= getMinConfidence(scored, synset));
+  const belongsToSense =
+    scored.link.relativeCloseness >= MIN_SYNONYM_CLOSENESS ||
+    scored.acceptance >= MIN_CROSS_SENSE_ACCEPTANCE;
+  const isAccepted =
+    matchesSense(scored) &&
+    belongsToSense &&
+    computeConfidence(scored) >= getMinConfidence(scored, synset);
+  const isSynonym = scored.isListed || (!isGeneric(scored) && (isConfirmed(scored) || isAccepted));
   return isSynonym ? "synonym" : "analogy";
 }

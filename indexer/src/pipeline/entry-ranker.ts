@@ -52,7 +52,7 @@ export class EntryRanker {
     const registerContext = {
       synsets: this.graph.synsets,
       offensiveTerms: this.offensiveTerms,
-      headwordId: headword.id,
+      headword,
       leadingIds: new Set(leadingCandidates.map(({ candidate }) => candidate.entry.id)),
     };
     return {

@@ -48,3 +48,16 @@ test("a broader noun that some people think of may be bold", () => {
 
   expect(findBoldEligibleRows(buildRows(1, { ...rodent, expectedRecall: 0.039 })).size).toBe(1);
 });
+
+test("a generic hypernym is not bold beside five specific replacements", () => {
+  const synonyms = buildRows(5, { relation: "synonym" });
+  const link = {
+    relation: "hypernym",
+    relatedPointerCount: 100,
+    relativeCloseness: 1,
+    pivotScore: 0,
+  };
+  const rows = [...buildRows(1, { acceptance: 0.5, link }), ...synonyms];
+
+  expect([...findBoldEligibleRows(rows)]).toEqual(synonyms);
+});

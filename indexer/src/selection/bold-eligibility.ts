@@ -41,6 +41,10 @@ function findPromotedAnalogies(analogies: SelectedCandidate[], count: number): S
 /** Returns the rows of one list that may be bold. */
 export function findBoldEligibleRows(rows: SelectedCandidate[]): Set<SelectedCandidate> {
   const replacements = rows.filter(canReplaceHeadword);
+  const specificReplacements = replacements.filter((row) => !isGeneric(row));
+  if (specificReplacements.length >= BOLD_ROW_COUNT) {
+    return new Set(specificReplacements);
+  }
   const others = rows.filter((row) => !canReplaceHeadword(row));
   const missingCount = Math.min(BOLD_ROW_COUNT, rows.length) - replacements.length;
   const promoted = missingCount > 0 ? findPromotedAnalogies(others, missingCount) : [];

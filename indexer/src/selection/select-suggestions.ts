@@ -20,10 +20,11 @@ const GENERIC_DISCOUNT = 0.6;
 const MISLEADING_DISCOUNT = 0.3;
 const MIN_FALLBACK_SCORE = 0.16;
 
-/** True for an analogy that can stand alone. Another thing of the same kind cannot. */
+/** True for an analogy that can stand alone. A generic term, or another thing of the same kind, cannot. */
 function isFallback(row: SelectedCandidate): boolean {
   return (
     row.link.relation !== "sibling" &&
+    !isGeneric(row) &&
     computeConfidence(row) + row.expectedRecall >= MIN_FALLBACK_SCORE
   );
 }

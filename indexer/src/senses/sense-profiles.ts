@@ -12,6 +12,7 @@ import {
   visitRelatedSynsets,
   visitSiblingSynsets,
 } from "../evidence/wordnet-graph";
+import type { Synset } from "../lexicon/wordnet";
 import type { Candidate } from "../ranking/candidates";
 import { VECTOR_DIMENSIONS } from "../tables/word-vector-table";
 import type { Entry } from "../vocabulary/vocabulary";
@@ -23,6 +24,8 @@ export interface SenseLink {
   relation: SynsetRelation | null;
   /** The candidate's synset in that relation; -1 if there is none. */
   relatedSynsetId: number;
+  /** The number of pointers of that synset, which is high for a broad meaning. */
+  relatedPointerCount: number;
   /** P(the related synset | candidate). */
   relatedSenseProbability: number;
   glossWeight: number;
@@ -61,6 +64,7 @@ export function createLink(): SenseLink {
   return {
     relation: null,
     relatedSynsetId: -1,
+    relatedPointerCount: 0,
     relatedSenseProbability: 0,
     glossWeight: 0,
     isEquivalent: false,
@@ -78,7 +82,7 @@ export function createLink(): SenseLink {
 function recordRelation(
   link: SenseLink | undefined,
   relation: SynsetRelation,
-  synsetId: number,
+  synset: Synset,
   probability: number
 ): void {
   if (!link) {
@@ -91,7 +95,8 @@ function recordRelation(
     RELATION_WEIGHTS[relation] > RELATION_WEIGHTS[link.relation]
   ) {
     link.relation = relation;
-    link.relatedSynsetId = synsetId;
+    link.relatedSynsetId = synset.id;
+    link.relatedPointerCount = synset.pointers.length;
     link.relatedSenseProbability = probability;
   }
 }
@@ -159,12 +164,12 @@ export class SenseProfiler {
       const weight = RELATION_WEIGHTS[relation] * (relation === "hyponym" ? hyponymScale : 1);
       visitRow(wordNet.members, synsetId, (entryId, probability) => {
         this.senseTerms.add(entryId, weight * (0.25 + 0.75 * Math.sqrt(probability)));
-        recordRelation(findLink(entryId), relation, synsetId, probability);
+        recordRelation(findLink(entryId), relation, wordNet.synsets[synsetId], probability);
       });
     });
     visitSiblingSynsets(wordNet, seed.synset, (synsetId) => {
       visitRow(wordNet.members, synsetId, (entryId, probability) =>
-        recordRelation(findLink(entryId), "sibling", synsetId, probability)
+        recordRelation(findLink(entryId), "sibling", wordNet.synsets[synsetId], probability)
       );
     });
     visitRow(wordNet.glossLinks, seed.synset.id, (entryId, weight) => {
