@@ -24,9 +24,12 @@ export function buildDefinitionMatrix(
   definitions: DefinitionLinks[],
   vocabulary: Vocabulary
 ): SparseMatrix {
-  const rows = new Map<Entry | undefined, Map<number, number>>();
+  const rows = new Map<Entry, Map<number, number>>();
   for (const { headword, pos, terms } of definitions) {
     const entry = vocabulary.findEntry(headword, pos);
+    if (!entry) {
+      continue;
+    }
     const row = rows.get(entry) ?? new Map<number, number>();
     rows.set(entry, row);
     for (const { text, weight } of terms) {

@@ -45,7 +45,7 @@ export function findBoldEligibleRows(rows: SelectedCandidate[]): Set<SelectedCan
   if (specificReplacements.length >= BOLD_ROW_COUNT) {
     return new Set(specificReplacements);
   }
-  const others = rows.filter((row) => !canReplaceHeadword(row));
+  const others = rows.filter((row) => !replacements.includes(row));
   const missingCount = Math.min(BOLD_ROW_COUNT, rows.length) - replacements.length;
   const promoted = missingCount > 0 ? findPromotedAnalogies(others, missingCount) : [];
   return new Set([...replacements, ...promoted]);

@@ -39,7 +39,7 @@ function countLanguages(sources: PivotSources, pos: WordClass): Uint8Array {
   return counts;
 }
 
-/** True for a verb form that is also a word of its own: "restructuring", "acclaimed". */
+/** True for a verb form that is also a word of its own: "restructuring", "tinted". */
 function isLexicalizedVerbForm({ term, pos, languageCount }: Attestation): boolean {
   const hasSuffix = VERB_FORM_SUFFIXES[pos]?.test(term.text) ?? false;
   return (
