@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET } from "../constants/layout";
 import { useScreenState } from "../contexts/ScreenStateContext";
 import type { ResultItem } from "../utils/resultItems";
 import { getInitialScrollProps } from "../utils/scrollPosition";
+import type { ListOptions } from "../utils/suggestionSections";
 
 // The scroll offset at which the query has left the viewport.
 const COLLAPSE_OFFSET = 44;
@@ -15,12 +16,15 @@ const COVERED_ITEM_COUNT = 2;
 interface ResultsScrollOptions {
   entryId: string;
   items: readonly ResultItem[];
+  options: ListOptions;
   listRef: RefObject<LegendListRef | null>;
   onHeaderCollapsedChange: (isCollapsed: boolean) => void;
 }
 
 interface ResultsScroll {
   activeSectionIndex: number;
+  /** True if the list has scrolled since `options` last changed. */
+  hasScrolled: boolean;
   /** Reads the items from the list, so that a callback keeps its identity when they change. */
   getItems: () => readonly ResultItem[];
   scrollToSection: (sectionIndex: number) => void;
@@ -38,6 +42,7 @@ interface ResultsScroll {
 export function useResultsScroll({
   entryId,
   items,
+  options,
   listRef,
   onHeaderCollapsedChange,
 }: ResultsScrollOptions): ResultsScroll {
@@ -47,6 +52,7 @@ export function useResultsScroll({
     getInitialScrollProps(scrollPositions.get(entryId), items)
   );
   const [activeSectionIndex, setActiveSectionIndex] = useState(0);
+  const [optionsAtLastScroll, setOptionsAtLastScroll] = useState<ListOptions | null>(null);
   // A tapped tab stays active until the user scrolls: the last section may not reach the top.
   const isSelectionLockedRef = useRef(false);
 
@@ -68,11 +74,13 @@ export function useResultsScroll({
 
   return {
     activeSectionIndex,
+    hasScrolled: optionsAtLastScroll === options,
     getItems,
     scrollToSection,
     scrollProps: {
       ...initialScrollProps,
       onScroll: ({ nativeEvent }) => {
+        setOptionsAtLastScroll(options);
         scrollPositions.set(entryId, {
           contentOffset: nativeEvent.contentOffset.y,
           anchor: listRef.current?.anchorVisibleContent({ hold: false }),

@@ -14,16 +14,16 @@ interface LongPressAreaProps {
  * handler whenever its children change, so this one does not wrap the parent's content.
  */
 export function LongPressArea({ itemKey, onLongPress }: LongPressAreaProps): ReactElement | null {
-  // The handler is created after the parent's first render, which therefore paints sooner.
-  const isAttached = useDeferredValue(true, false);
-  if (!isAttached) {
+  // The handler is created and updated after the parent's render, which therefore paints sooner.
+  const deferredKey = useDeferredValue<string | null>(itemKey, null);
+  if (deferredKey === null) {
     return null;
   }
 
   const longPress = Gesture.LongPress()
     .minDuration(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .onStart(() => onLongPress(itemKey));
+    .onStart(() => onLongPress(deferredKey));
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">

@@ -30,10 +30,9 @@ const ESTIMATED_HEADER_HEIGHT = 146;
 const ESTIMATED_ITEM_HEIGHT = 52;
 // The top bar and the navigation history bar, without the safe-area insets.
 const ESTIMATED_BARS_HEIGHT = 106;
-// A change of sort or filter renders every mounted row, so few are mounted offscreen while the
-// controls are visible: above 50 points, the list also mounts the header's height in extra rows.
-// Further down, a fast scroll needs more of them, and "Show more" renders each one.
-const MIN_DRAW_DISTANCE = ROW_HEIGHT;
+// New options render little more than the visible rows. The rows that a fast scroll needs offscreen
+// mount when the next scroll starts.
+const MIN_DRAW_DISTANCE = ROW_HEIGHT / 2;
 const MAX_DRAW_DISTANCE = 5 * ROW_HEIGHT;
 const SENSE_TABS_INDICES = [0];
 const NO_SENSES: readonly Sense[] = [];
@@ -87,12 +86,14 @@ export function ResultsList({
     result !== null && items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
   // The pinned meaning tabs, which only several sections have, draw their own separator.
   const hasTopSeparator = isHeaderCollapsed && sections.length === 1;
-  const { activeSectionIndex, getItems, scrollToSection, scrollProps } = useResultsScroll({
-    entryId: entry.id,
-    items,
-    listRef,
-    onHeaderCollapsedChange,
-  });
+  const { activeSectionIndex, hasScrolled, getItems, scrollToSection, scrollProps } =
+    useResultsScroll({
+      entryId: entry.id,
+      items,
+      options,
+      listRef,
+      onHeaderCollapsedChange,
+    });
 
   // Takes a key, which a sort or a filter leaves in place, so that no gesture has to be updated.
   function openActions(itemKey: string): void {
@@ -132,9 +133,7 @@ export function ResultsList({
               recycleItems
               showImmediately
               itemsAreEqual={isSameItem}
-              drawDistance={
-                isHeaderCollapsed || isShortList ? MAX_DRAW_DISTANCE : MIN_DRAW_DISTANCE
-              }
+              drawDistance={hasScrolled || isShortList ? MAX_DRAW_DISTANCE : MIN_DRAW_DISTANCE}
               estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
               estimatedListSize={estimatedListSize}
               estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}

@@ -13,6 +13,12 @@ const AVOID_URL = "/results?q=avoid";
 const SHOW_URL = "/results?q=show";
 const DODGE_URL = "/results?q=dodge";
 
+function scrollListTo(y: number) {
+  fireEvent.scroll(screen.UNSAFE_getByType(LegendList), {
+    nativeEvent: { contentOffset: { x: 0, y } },
+  });
+}
+
 describe("request states", () => {
   test("shows a skeleton from 200 ms until the response arrives", async () => {
     const services = createSampleServices();
@@ -168,9 +174,7 @@ describe("sense tabs", () => {
     await renderApp({ url: SHOW_URL });
     await press("noun, performance", "tab");
 
-    fireEvent.scroll(screen.UNSAFE_getByType(LegendList), {
-      nativeEvent: { contentOffset: { x: 0, y: 0 } },
-    });
+    scrollListTo(0);
 
     expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("verb, display");
   });
@@ -246,6 +250,41 @@ describe("rows", () => {
     await goBack();
 
     expect(screen.queryByText(/^Hold a word/)).toBeNull();
+  });
+});
+
+describe("draw distance", () => {
+  async function renderLargeEntry() {
+    const services = createSampleServices();
+    const terms = Array.from({ length: 20 }, (_, index) => `snap ${"a".repeat(index + 1)}`);
+    const senses = Array.from({ length: 12 }, (_, index) =>
+      buildSense({ id: `break-${index}`, terms })
+    );
+    services.api.addLookup("break", senses);
+    await renderApp({ url: "/results?q=break", services });
+  }
+
+  function getDrawDistance() {
+    return screen.UNSAFE_getByType(LegendList).props.drawDistance;
+  }
+
+  test("grows when a scroll starts", async () => {
+    await renderLargeEntry();
+    const initialDistance = getDrawDistance();
+
+    scrollListTo(1);
+
+    expect(getDrawDistance()).toBeGreaterThan(initialDistance);
+  });
+
+  test("returns to its minimum with a new sort order", async () => {
+    await renderLargeEntry();
+    const initialDistance = getDrawDistance();
+    scrollListTo(1);
+
+    await press("A–Z", "radio");
+
+    expect(getDrawDistance()).toBe(initialDistance);
   });
 });
 

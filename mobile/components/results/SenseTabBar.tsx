@@ -12,8 +12,8 @@ import { AppText } from "../text/AppText";
 
 // Keeps part of the previous tab visible beside the active one.
 const ACTIVE_TAB_OFFSET = 72;
-// About as many as fit on a phone. The others mount after the rows have been drawn.
-const INITIAL_TAB_COUNT = 6;
+// One tab gives the bar its height. The others mount after the rows have been drawn.
+const INITIAL_TAB_COUNT = 1;
 
 interface SenseTabProps {
   index: number;

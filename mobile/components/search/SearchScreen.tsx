@@ -1,7 +1,7 @@
 import { cleanQueryText, getQueryError, MAX_QUERY_LENGTH } from "@akin/contract";
 import type { QueryErrorCode } from "@akin/contract";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, startTransition, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { CARD_GAP, SCREEN_MARGIN } from "../../constants/layout";
@@ -36,21 +36,19 @@ export function SearchScreen(): ReactElement {
   // An empty field is an error only after a submit; other errors show while the user types.
   const visibleErrorCode = errorCode === "empty" && status !== "rejected" ? null : errorCode;
 
-  useEffect(() => {
-    if (status !== "opened") {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
-      setInput("");
-      setStatus("editing");
-    }, CLEAR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [status]);
-
   function changeInput(text: string): void {
     setInput(text);
     setStatus("editing");
   }
+
+  useEffect(() => {
+    if (status !== "opened") {
+      return undefined;
+    }
+    // At a low priority, so that this covered screen does not delay the rows of Results.
+    const timer = setTimeout(() => startTransition(() => changeInput("")), CLEAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
 
   function openResults(text: string): void {
     Keyboard.dismiss();
