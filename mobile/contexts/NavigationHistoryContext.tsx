@@ -52,59 +52,56 @@ function pushResultsScreen(entry: NavigationEntry): void {
   router.push(getResultsHref(entry));
 }
 
+/** Ignores the second tap of a double tap, which arrives after the screen has lost focus. */
+function useFocusGuard<Argument>(
+  action: (argument: Argument) => void
+): (argument: Argument) => void {
+  const navigation = useNavigation();
+  return (argument) => {
+    if (navigation.isFocused()) {
+      action(argument);
+    }
+  };
+}
+
 /** Returns the function that looks up `text` as the first entry of a new history. */
 export function useStartLookup(): (text: string) => void {
   const [, setEntries] = useEntriesState();
   const { createId } = useServices();
-  const navigation = useNavigation();
 
-  return (text) => {
-    // The second tap of a double tap arrives during the transition, when the screen has lost focus.
-    if (!navigation.isFocused()) {
-      return;
-    }
+  return useFocusGuard((text: string) => {
     const entry = { id: createId(), text };
     setEntries([entry]);
     pushResultsScreen(entry);
-  };
+  });
 }
 
 /** Returns the history as seen from the Results screen of `entry`. */
 export function useNavigationHistory(entry: NavigationEntry): NavigationHistory {
   const [entries, setEntries] = useEntriesState();
   const { createId } = useServices();
-  const navigation = useNavigation();
   const position = getPosition(entries, entry);
 
-  function pushLookup(text: string): void {
-    if (!navigation.isFocused()) {
-      return;
-    }
+  const pushLookup = useFocusGuard((text: string) => {
     const nextEntry = { id: createId(), text };
     // An updater keeps this function independent of `entries`, so a lookup renders no row again.
     setEntries((currentEntries) => appendEntry(getPosition(currentEntries, entry), nextEntry));
     pushResultsScreen(nextEntry);
-  }
+  });
 
-  function replaceLookup(text: string): void {
-    if (!navigation.isFocused()) {
-      return;
-    }
+  const replaceLookup = useFocusGuard((text: string) => {
     const nextEntry = { id: createId(), text };
     setEntries([...position.entries.slice(0, position.index), nextEntry]);
     router.replace(getResultsHref(nextEntry));
-  }
+  });
 
-  function goToIndex(targetIndex: number): void {
-    if (!navigation.isFocused()) {
-      return;
-    }
+  const goToIndex = useFocusGuard((targetIndex: number) => {
     if (targetIndex < position.index) {
       router.dismiss(position.index - targetIndex);
     } else {
       position.entries.slice(position.index + 1, targetIndex + 1).forEach(pushResultsScreen);
     }
-  }
+  });
 
   return { ...position, pushLookup, replaceLookup, goToIndex };
 }
