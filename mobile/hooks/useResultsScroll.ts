@@ -1,6 +1,5 @@
 import type { LegendListProps, LegendListRef } from "@legendapp/list/react-native";
 import { type RefObject, useRef, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { MIN_TOUCH_TARGET } from "../constants/layout";
 import { useScreenState } from "../contexts/ScreenStateContext";
@@ -28,6 +27,7 @@ interface ResultsScroll {
   /** Reads the items from the list, so that a callback keeps its identity when they change. */
   getItems: () => readonly ResultItem[];
   scrollToSection: (sectionIndex: number) => void;
+  resetActiveSection: () => void;
   scrollProps: Pick<
     LegendListProps<ResultItem>,
     | "initialScrollIndex"
@@ -47,7 +47,6 @@ export function useResultsScroll({
   onHeaderCollapsedChange,
 }: ResultsScrollOptions): ResultsScroll {
   const { scrollPositions } = useScreenState();
-  const isMotionReduced = useReducedMotion();
   const [initialScrollProps] = useState(() =>
     getInitialScrollProps(scrollPositions.get(entryId), items)
   );
@@ -68,8 +67,14 @@ export function useResultsScroll({
         (item) => item.type === "header" && item.sectionIndex === sectionIndex
       ),
       viewOffset: listRef.current.getState().sizeAtIndex(0) || MIN_TOUCH_TARGET,
-      animated: !isMotionReduced,
+      // An animation would end at an offset that was estimated before the items were measured.
+      animated: false,
     });
+  }
+
+  function resetActiveSection(): void {
+    isSelectionLockedRef.current = false;
+    setActiveSectionIndex(0);
   }
 
   return {
@@ -77,6 +82,7 @@ export function useResultsScroll({
     hasScrolled: optionsAtLastScroll === options,
     getItems,
     scrollToSection,
+    resetActiveSection,
     scrollProps: {
       ...initialScrollProps,
       onScroll: ({ nativeEvent }) => {
@@ -87,8 +93,7 @@ export function useResultsScroll({
         });
         // After a tap on the iOS status bar, `onUserScroll` fires only once the scroll has ended.
         if (nativeEvent.contentOffset.y <= 0) {
-          isSelectionLockedRef.current = false;
-          setActiveSectionIndex(0);
+          resetActiveSection();
         }
         onHeaderCollapsedChange(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
       },

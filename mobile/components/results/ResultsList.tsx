@@ -14,7 +14,7 @@ import { useResultsScroll } from "../../hooks/useResultsScroll";
 import type { LookupResult } from "../../storage/records";
 import type { NavigationEntry } from "../../utils/navigationHistory";
 import { buildResultItems, isSameItem, type ResultItem } from "../../utils/resultItems";
-import { buildSections } from "../../utils/suggestionSections";
+import { buildSections, type ListOptions } from "../../utils/suggestionSections";
 import { LongPressHint } from "./LongPressHint";
 import {
   RemainderContext,
@@ -86,14 +86,26 @@ export function ResultsList({
     result !== null && items.length * ROW_HEIGHT < estimatedListSize.height + MAX_DRAW_DISTANCE;
   // The pinned meaning tabs, which only several sections have, draw their own separator.
   const hasTopSeparator = isHeaderCollapsed && sections.length === 1;
-  const { activeSectionIndex, hasScrolled, getItems, scrollToSection, scrollProps } =
-    useResultsScroll({
-      entryId: entry.id,
-      items,
-      options,
-      listRef,
-      onHeaderCollapsedChange,
-    });
+  const {
+    activeSectionIndex,
+    hasScrolled,
+    getItems,
+    scrollToSection,
+    resetActiveSection,
+    scrollProps,
+  } = useResultsScroll({
+    entryId: entry.id,
+    items,
+    options,
+    listRef,
+    onHeaderCollapsedChange,
+  });
+
+  // The controls are above the first section, so that section is in view.
+  function changeControls(changes: Partial<ListOptions>): void {
+    resetActiveSection();
+    changeOptions(changes);
+  }
 
   // Takes a key, which a sort or a filter leaves in place, so that no gesture has to be updated.
   function openActions(itemKey: string): void {
@@ -144,7 +156,7 @@ export function ResultsList({
                   result={result}
                   options={options}
                   isFilteredEmpty={isEmpty && options.registerFilter !== "all"}
-                  onChangeOptions={changeOptions}
+                  onChangeOptions={changeControls}
                 />
               }
               ListEmptyComponent={ResultsSkeleton}

@@ -179,6 +179,15 @@ describe("sense tabs", () => {
     expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("verb, display");
   });
 
+  test("a new register filter selects the first meaning", async () => {
+    await renderApp({ url: SHOW_URL });
+    await press("noun, performance", "tab");
+
+    await press("Neutral", "radio");
+
+    expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("verb, display");
+  });
+
   test("include every meaning of a large entry", async () => {
     const services = createSampleServices();
     const senses = Array.from({ length: 12 }, (_, index) =>
