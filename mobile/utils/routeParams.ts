@@ -10,7 +10,7 @@ export const resultsParamsSchema = z.object({
 
 export const termParamsSchema = z.object({
   term: queryTextSchema,
-  tab: z.enum(["translations", "examples"]).default("translations"),
+  tab: z.enum(["translations", "examples"]).optional(),
 });
 
 export const reportParamsSchema = z.object({

@@ -133,6 +133,24 @@ describe("actions", () => {
   });
 });
 
+describe("order of the sections", () => {
+  function getSectionOrder() {
+    return screen.getAllByText(/^(Meanings|Examples)$/).map(({ props }) => props.children);
+  }
+
+  test("the senses precede the tabs", async () => {
+    await renderApp({ url: AVOID_URL });
+
+    expect(getSectionOrder()).toEqual(["Meanings", "Examples"]);
+  });
+
+  test("a requested tab precedes the senses", async () => {
+    await renderApp({ url: `${AVOID_URL}&tab=examples` });
+
+    expect(getSectionOrder()).toEqual(["Examples", "Meanings"]);
+  });
+});
+
 test("a deep link to the open screen selects its tab", async () => {
   await renderApp({ url: "/term?term=show" });
 

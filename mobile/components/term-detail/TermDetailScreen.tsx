@@ -17,8 +17,9 @@ const TABS = [
   { value: "examples", label: "Examples" },
 ] as const;
 
-export function TermDetailScreen({ term, tab: initialTab }: TermParams): ReactElement {
-  const [tab, setTab] = useState(initialTab);
+/** A requested tab precedes the senses, which would push it below the viewport of a small phone. */
+export function TermDetailScreen({ term, tab: requestedTab }: TermParams): ReactElement {
+  const [tab, setTab] = useState(requestedTab ?? "translations");
   return (
     <Screen>
       <BackBar />
@@ -27,7 +28,7 @@ export function TermDetailScreen({ term, tab: initialTab }: TermParams): ReactEl
           <TermTitle term={term} />
         </View>
         <TermActionTiles term={term} />
-        <SenseList term={term} />
+        {requestedTab === undefined && <SenseList term={term} />}
         <View style={styles.tabs}>
           <SegmentedControl
             label="Details"
@@ -42,6 +43,7 @@ export function TermDetailScreen({ term, tab: initialTab }: TermParams): ReactEl
             <ExamplesPanel term={term} />
           )}
         </View>
+        {requestedTab !== undefined && <SenseList term={term} />}
       </ScreenScrollView>
     </Screen>
   );
