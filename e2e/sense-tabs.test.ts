@@ -2,7 +2,7 @@ import { expect } from "vitest";
 
 import { fetchSenses } from "./support/backend";
 import { test } from "./support/fixtures";
-import { openResults, readSections } from "./support/screens";
+import { getButton, openResults, readSections } from "./support/screens";
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 // The list can pass its target on the way, so the test reads it after any scroll has ended.
@@ -13,7 +13,7 @@ test("the last tab of a filtered entry scrolls to its meaning", async ({ page })
   const senseCount = (await fetchSenses("run")).length;
   await page.setViewportSize(SMALL_VIEWPORT);
   await openResults(page, "run");
-  await page.getByRole("button", { name: "Dismiss hint" }).click();
+  await getButton(page, "Dismiss hint").click();
   await page.getByRole("radio", { name: "Literary" }).click();
 
   await page
